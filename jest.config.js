@@ -1,0 +1,24 @@
+const shared = {
+  roots: ['<rootDir>/test'],
+  transform: { '\\.[jt]sx?$': 'babel-jest' },
+  transformIgnorePatterns: ['/node_modules/(?!(nanoevents|@shopify/react-native-skia)/)'],
+};
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/test/drawing/'],
+    },
+    {
+      ...shared,
+      displayName: 'drawing',
+      testMatch: ['**/test/drawing/**/*.test.ts'],
+      testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+      setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js'],
+    },
+  ],
+};
