@@ -1,0 +1,5 @@
+export const en = {
+  errors: {
+    'video/encode-failed': 'The MP4 could not be made.',
+  },
+} as const;

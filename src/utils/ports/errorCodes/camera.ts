@@ -1,0 +1,1 @@
+export type CameraErrorCode = 'camera/unsupported' | 'camera/start-failed';

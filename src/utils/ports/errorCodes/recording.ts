@@ -1,0 +1,1 @@
+export type RecordingErrorCode = 'video/encode-failed';

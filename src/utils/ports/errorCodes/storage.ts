@@ -1,0 +1,1 @@
+export type StorageErrorCode = 'storage/full' | 'storage/write-failed' | 'storage/read-failed';
