@@ -20,3 +20,9 @@ export const PALETTES: Record<PaletteName, readonly [string, string, ...string[]
   lava: ['#000000', '#3d0810', '#8f1014', '#dc3410', '#fb8412', '#ffd24a', '#ffffff'],
   arctic: ['#040b3c', '#0d3fb0', '#2b9be6', '#a8dcec', '#f2d77a', '#f59b1c', '#fff6d8'],
 };
+
+/** Stripes for pixels without a temperature. No palette comes near any of these, so even one pixel shows. */
+export const OUT_OF_RANGE_STRIPES = {
+  above: ['#ff00ff', '#ff8cff'],
+  below: ['#00ffff', '#00705a'],
+} as const;
