@@ -17,6 +17,11 @@ export function grown({ left, top, right, bottom }: Bounds, by: number): Bounds 
   return { left: left - by, top: top - by, right: right + by, bottom: bottom + by };
 }
 
+export function boundsAround(points: readonly Point[]): Bounds {
+  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
+  return { left: min(...xs), top: min(...ys), right: max(...xs), bottom: max(...ys) };
+}
+
 export function box(left: number, top: number, right: number, bottom: number, radius = 0): Shape {
   function distance(x: number, y: number): number {
     const dx = abs(x - (left + right) / 2) - (right - left) / 2 + radius;
@@ -45,8 +50,7 @@ export function stroke(points: readonly Point[], width: number): Shape {
     }
     return nearest - width / 2;
   }
-  const bounds = { left: min(...xs), top: min(...ys), right: max(...xs), bottom: max(...ys) };
-  return { ...grown(bounds, width / 2), distance };
+  return { ...grown(boundsAround(points), width / 2), distance };
 }
 
 function cutCorners(points: readonly Point[]): Point[] {

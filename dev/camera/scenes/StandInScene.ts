@@ -24,13 +24,13 @@ export interface Landmark extends Truth {
   readonly to: Fraction;
 }
 
-export interface StandInScene {
+export interface StandInScene<Name extends string = string> {
   readonly title: string;
   /** The real conditions. Each surface has its own emissivity. */
   readonly conditions: Omit<Conditions, 'emissivity'>;
   /** The time constant of its warming. */
   readonly warmingMs: number;
-  readonly landmarks: Readonly<Record<string, Landmark>>;
+  readonly landmarks: Readonly<Record<Name, Landmark>>;
   /** Back to front, on an upright picture of 192×256. */
   readonly layers: readonly Layer[];
 }

@@ -6,9 +6,8 @@ import { landmark, type StandInScene } from './StandInScene';
 const { abs, max, min, round } = Math;
 
 const TILES = { tempC: 20.5, riseK: 0, emissivity: 0.93 };
-const MAT = { tempC: 21.5, riseK: 2, emissivity: 0.95 };
 const PLASTER = { tempC: 19.5, riseK: 0, emissivity: 0.93 };
-const MANIFOLD = { tempC: 29, riseK: 8, emissivity: 0.95 };
+const PUMP = { tempC: 27.5, riseK: 7, emissivity: 0.95 };
 
 const SKIRTING_Y = 58;
 const LAST_RUN = 9;
@@ -47,7 +46,7 @@ const pipeHeat = onFloor((across, away) => {
 function tiledFloor(): Layer {
   return part(box(-40, SKIRTING_Y, 240, 300), {
     ...TILES,
-    tempC: (x, y) => TILES.tempC + (8 - 1.3 * grout(x, y)) * pipeHeat(x, y),
+    tempC: (x, y) => TILES.tempC + (8 - 2 * grout(x, y)) * pipeHeat(x, y),
     riseK: (x, y) => 8 * pipeHeat(x, y),
     colour: 0xbdb2a0,
     light: (x, y) => 1 - 0.4 * grout(x, y) + 0.04 * mottle(x, y * 2, 14),
@@ -70,16 +69,16 @@ function backWall(): Layer[] {
   ];
 }
 
-function manifold(): Layer[] {
-  const pump = box(24, 17, 46, 37, 5);
-  const pipe = { ...MANIFOLD, colour: 0xb8402f, rimK: 1.5 };
+function circulator(): Layer[] {
+  const pump = box(22, 15, 48, 39, 5);
+  const pipe = { ...PUMP, colour: 0xb8402f, rimK: 2.5 };
   return [
     glow(pump, 22, 1.6, 1.8),
     ink(pump, 0x000000, 0.5, 4),
     part(box(32.5, 30, 37.5, SKIRTING_Y + 1, 1), pipe),
     part(box(-40, 24.5, 30, 29.5), pipe),
-    part(pump, { ...pipe, colour: 0x30343a }),
-    ink(disc(35, 27, 5), 0xd8dadc),
+    part(pump, { ...pipe, tempC: 25.5, colour: 0x30343a }),
+    part(disc(35, 27, 8.5), { ...pipe, colour: 0xd8dadc, rimK: 1 }),
   ];
 }
 
@@ -90,14 +89,7 @@ export const floor = {
   warmingMs: 70_000,
   landmarks: {
     wall: landmark(box(74, 10, 108, 32), PLASTER),
-    manifold: landmark(box(31, 24, 39, 30), MANIFOLD),
-    doormat: landmark(box(130, 65, 158, 71), MAT),
+    pump: landmark(disc(35, 27, 2), PUMP),
   },
-  layers: [
-    part(EVERYWHERE, { ...PLASTER, colour: 0xd5dbd6 }),
-    ...backWall(),
-    tiledFloor(),
-    ...manifold(),
-    part(box(120, 60, 168, 76, 3), { ...MAT, colour: 0x4b4038 }),
-  ],
+  layers: [part(EVERYWHERE, { ...PLASTER, colour: 0xd5dbd6 }), ...backWall(), tiledFloor(), ...circulator()],
 } satisfies StandInScene;

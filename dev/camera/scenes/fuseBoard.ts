@@ -1,7 +1,8 @@
 import { glow, ink, part, type Field, type Layer } from '../painting/Layer';
 import { box, curve, disc, EVERYWHERE, length, stroke, type Point, type Shape } from '../painting/Shape';
 import { bell, facets, fade, hash, mottle, ramp } from '../painting/texture';
-import { landmark, type StandInScene } from './StandInScene';
+import { landmark } from './StandInScene';
+import { tilted } from './tilted';
 
 const ROOM_C = 30;
 const PLASTIC = 0.95;
@@ -40,9 +41,10 @@ function screw(x: number, y: number, radius: number, tempC: number): Layer[] {
 }
 
 function cabinet(): Layer[] {
-  const plateC: Field = (x, y) => 31.8 + 1.6 * ramp(y, 250, 10) + 0.35 * mottle(x, y, 26);
+  const plateC: Field = (x, y) =>
+    30 + 3 * ramp(y, 250, 10) + 0.6 * mottle(x, y / 2, 18) + 0.2 * mottle(x, y, 5);
   return [
-    part(EVERYWHERE, { tempC: (_, y) => 30.2 - y / 300, emissivity: 0.92, colour: 0xb9b4a8 }),
+    part(EVERYWHERE, { tempC: (_, y) => 27.6 - y / 200, emissivity: 0.92, colour: 0xb9b4a8 }),
     part(box(3, 3, 189, 253, 6), {
       tempC: (_, y) => 35.5 - y / 90,
       emissivity: 0.92,
@@ -59,6 +61,16 @@ function cabinet(): Layer[] {
       }),
     ),
   ];
+}
+
+function neutralLoom(): Layer[] {
+  return [0, 1, 2].map((strand) => {
+    const path = [-14, 30, 80, 130, 180, 232, 272].map((y): Point => [
+      172 + strand * 3.5 + 4 * hash(strand, y),
+      y,
+    ]);
+    return wire(path, 4, BLUE, (_, y) => 37 + strand * 2 + 2 * bell(y - 180, 40));
+  });
 }
 
 function breakerWire(loadK: number, index: number): Layer {
@@ -115,7 +127,7 @@ function looseTerminal(): Layer[] {
 function contactor(): Layer[] {
   const body = box(70, 106, 122, 154, 3);
   const poles = [80, 96, 112];
-  const bodyC: Field = (x, y) => 39 + 15 * bell(length(x - 96, y - 126), 27);
+  const bodyC: Field = (x, y) => 41 + 12 * ramp(length(x - 96, (y - 128) * 1.2), 36, 13);
   return [
     glow(body, 18, 4),
     shadow(body),
@@ -145,8 +157,7 @@ function contactor(): Layer[] {
     ]),
     part(body, { tempC: bodyC, emissivity: PLASTIC, colour: 0x3c4146, rimK: 2.5 }),
     ...poles.flatMap((x) => [...screw(x, 111.5, 3.4, 54), ...screw(x, 147.5, 3.4, 53)]),
-    glow(box(82, 120, 110, 138, 4), 9, 2),
-    part(box(80, 118, 112, 140, 4), { ...CONTACTOR, colour: 0xe6e7e2 }),
+    part(box(80, 118, 112, 140, 4), { ...CONTACTOR, rimK: 1.5, colour: 0xe6e7e2 }),
     ink(box(84, 122, 108, 125), 0x2e8b57),
     ink(box(84, 129, 102, 130.5), 0x55585c),
     ink(box(84, 133, 96, 134.5), 0x55585c),
@@ -232,17 +243,23 @@ function outgoingTerminal(index: number): Layer[] {
 function busbar(): Layer[] {
   const bar = box(14, 172, 167, 205, 3);
   return [
-    glow(box(20, 168, 161, 200, 8), 26, 5.5),
+    glow(box(20, 170, 161, 200, 8), 30, 9),
     shadow(bar),
-    part(bar, { ...BAR, colour: 0x80523a, light: (x, y) => 1 + 0.1 * mottle(x, y * 5, 18) }),
-    part(box(35, 171.2, 77, 205.8, 1.5), { ...TAPE, colour: 0x1b1c1e }),
+    part(bar, {
+      ...BAR,
+      rimK: 4,
+      glintK: (x, y) => 0.3 * mottle(x, y * 9, 14) + 26 * bell(y - 173, 1.3) * bell(x - 108, 48),
+      colour: 0x80523a,
+      light: (x, y) => 1 + 0.1 * mottle(x, y * 5, 18),
+    }),
+    part(box(35, 171.2, 77, 205.8, 1.5), { ...TAPE, rimK: 3.5, colour: 0x1b1c1e }),
     ...screw(24, 188, 5, 61),
     ...screw(157, 188, 5, 61),
   ];
 }
 
 /** A distribution board with a loose terminal, set up for finding the copper bar's emissivity. */
-export const fuseBoard = {
+export const fuseBoard = tilted(-2, {
   title: 'Fuse board',
   conditions: { distanceM: 1, reflectedTempC: ROOM_C, airTempC: ROOM_C, humidityPct: 50 },
   warmingMs: 120_000,
@@ -255,11 +272,12 @@ export const fuseBoard = {
   },
   layers: [
     ...cabinet(),
+    ...neutralLoom(),
     glow(box(24, 40, 156, 94, 10), 30, 3),
     shadow(box(18, 47, 162, 99)),
     ...BREAKER_LOADS_K.map(breakerWire),
     ...contactor(),
-    ...cartridgeFuse(135, 24),
+    ...cartridgeFuse(135, 27),
     ...cartridgeFuse(153, 13),
     ...BREAKER_LOADS_K.flatMap(breaker),
     ...looseTerminal(),
@@ -267,4 +285,4 @@ export const fuseBoard = {
     ...busbar(),
     ...foil(),
   ],
-} satisfies StandInScene;
+});

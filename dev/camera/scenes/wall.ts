@@ -1,7 +1,8 @@
 import { glow, ink, part, type Field, type Layer } from '../painting/Layer';
 import { box, EVERYWHERE, length, stroke, type Shape } from '../painting/Shape';
 import { bell, fade, mottle, ramp } from '../painting/texture';
-import { landmark, type StandInScene } from './StandInScene';
+import { landmark } from './StandInScene';
+import { tilted } from './tilted';
 
 const PLASTER = { tempC: 19, riseK: 0, emissivity: 0.93 };
 const COLD_BRIDGE = { ...PLASTER, tempC: 14 };
@@ -33,12 +34,12 @@ function masonry(): Layer[] {
 }
 
 function dampPatch(): Layer[] {
-  const patch = box(-8, 164, 54, 256, 28);
+  const patch = box(-10, 168, 52, 260, 30);
   const tideLine: Shape = {
     ...patch,
     distance: (x, y) => patch.distance(x, y) + 7 + 5 * mottle(x, y, 13) + 2 * mottle(x, y, 4.5),
   };
-  return [glow(tideLine, 11, DAMP.tempC - PLASTER.tempC), ink(tideLine, 0x9c8a5e, 0.25, 2)];
+  return [glow(tideLine, 22, DAMP.tempC - PLASTER.tempC), ink(tideLine, 0x9c8a5e, 0.25, 2)];
 }
 
 function pane(left: number, right: number): Layer[] {
@@ -125,15 +126,15 @@ function floorEdge(): Layer[] {
 }
 
 /** An outside wall in winter, seen from the room: a window, a concrete column and rising damp. */
-export const wall = {
+export const wall = tilted(1.5, {
   title: 'Wall and window',
   conditions: { distanceM: 3, reflectedTempC: 20, airTempC: 20, humidityPct: 50 },
   warmingMs: 180_000,
   landmarks: {
-    dryWall: landmark(box(12, 138, 40, 154), PLASTER),
+    dryWall: landmark(box(12, 136, 40, 152), PLASTER),
     glass: landmark(box(36, 58, 52, 90), GLASS),
-    coldBridge: landmark(box(143, 56, 150, 120), COLD_BRIDGE),
-    dampPatch: landmark(box(12, 184, 34, 216), DAMP),
+    coldBridge: landmark(box(142, 64, 151, 112), COLD_BRIDGE),
+    dampPatch: landmark(box(12, 188, 34, 216), DAMP),
   },
   layers: [...masonry(), ...dampPatch(), ...casement(), ...floorEdge(), ...radiator()],
-} satisfies StandInScene;
+});
