@@ -54,6 +54,11 @@ export function Panel({ camera, hidden, initialProblem }: Props): ReactElement {
       <div className="body">
         <h2>Stand-in camera</h2>
         <p>For development only; not part of the app.</p>
+        {problem && (
+          <p role="alert" data-testid="stand-in-problem">
+            {problem}
+          </p>
+        )}
 
         <Choice label="Hardware" options={MODELS} value={dump ? null : model} onChange={camera.setModel} />
         <div className="row">
@@ -102,11 +107,6 @@ export function Panel({ camera, hidden, initialProblem }: Props): ReactElement {
             ? `${dump.name}: ${dump.frameCount} ${dump.frameCount === 1 ? 'frame' : 'frames'}`
             : 'Little-endian uint16 in 1/64 K, named like duct.192x256.bin.'}
         </p>
-        {problem && (
-          <p role="alert" data-testid="stand-in-problem">
-            {problem}
-          </p>
-        )}
       </div>
     </aside>
   );

@@ -35,11 +35,7 @@ test('the tape lies in the visible picture where the stated alignment puts it, a
     expect([width, height]).toEqual([640, 480]);
     const warmerThan = (celsius) => (x, y) => raw[y * 256 + x] / 64 - 273.15 > celsius;
     // Halfway between the tape and the back plate on one axis, and the tape and the bar on the other.
-    const [left, right] = edgesAround(
-      tapeX,
-      tapeY,
-      (x, y) => y === Math.floor(tapeY) && warmerThan(48)(x, y),
-    );
+    const [left, right] = edgesAround(tapeX, tapeY, warmerThan(48));
     const [, , top, bottom] = edgesAround(tapeX, tapeY, warmerThan(55));
     const expected = [visibleX(left), visibleX(right), visibleY(top), visibleY(bottom)];
     const found = edgesAround(visibleX(tapeX), visibleY(tapeY), (x, y) => data[(y * width + x) * 4] < 55);
