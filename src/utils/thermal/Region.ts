@@ -1,4 +1,5 @@
 import type { Pixel } from './Frame';
+import type { Runs } from './Totals';
 
 export const REGION_TYPES = ['spot', 'line', 'box'] as const;
 export type RegionType = (typeof REGION_TYPES)[number];
@@ -56,6 +57,19 @@ export function linePixels({ from, to }: Pick<Region, 'from' | 'to'>): Pixel[] {
     });
   }
   return pixels;
+}
+
+/** A region's pixels in an image of this width. */
+export function regionRuns(region: Region, width: number): Runs {
+  const runs: number[] = [];
+  if (region.type === 'line') {
+    const indexes = linePixels(region).map(({ x, y }) => y * width + x);
+    for (const index of indexes.sort((a, b) => a - b)) runs.push(index, index + 1);
+  } else {
+    const { left, top, right, bottom } = boundsOf(region);
+    for (let y = top; y <= bottom; y++) runs.push(y * width + left, y * width + right + 1);
+  }
+  return runs;
 }
 
 /** How lists, tables and reports name a region: `B1`, or `B1 Main fuse`. */

@@ -1,6 +1,7 @@
-import type { Pixel } from './Frame';
+import { clamp } from './clamp';
+import type { Pixel, RawImage } from './Frame';
 import type { Reading } from './Reading';
-import type { Tally } from './tally';
+import { totalsOf, type Runs } from './Totals';
 import type { Thermometer } from './Thermometer';
 
 export interface PixelReading extends Pixel {
@@ -20,44 +21,27 @@ export interface Statistics {
 }
 
 /** Averages corrected pixels. Correcting the average raw value instead would be off by over a degree. */
-export function statisticsOf(tally: Tally, thermometer: Thermometer, width: number): Statistics {
-  const { counts, values, firstIndexes } = tally;
-  const { firstRaw, lastRaw } = thermometer;
-  let lowest = 0;
-  let highest = 0;
-  let pixels = 0;
-  let outOfRangePixels = 0;
-  for (let i = 0; i < values.length; i++) {
-    const raw = values[i];
-    if (raw < values[lowest]) lowest = i;
-    if (raw > values[highest]) highest = i;
-    if (raw < firstRaw || raw > lastRaw) outOfRangePixels += counts[raw];
-    pixels += counts[raw];
-  }
-
-  const [min, max] = [lowest, highest].map((i) => ({
-    x: firstIndexes[i] % width,
-    y: Math.floor(firstIndexes[i] / width),
-    reading: thermometer.read(values[i]),
-  }));
-  if (outOfRangePixels > 0) {
+export function statisticsOf({ raw, width }: RawImage, runs: Runs, thermometer: Thermometer): Statistics {
+  const { minIndex, maxIndex, pixels, outOfRangePixels, sum, sumOfSquares } = totalsOf(
+    raw,
+    runs,
+    thermometer,
+  );
+  const readingAt = (index: number): PixelReading => ({
+    x: index % width,
+    y: Math.floor(index / width),
+    reading: thermometer.read(raw[index]),
+  });
+  const min = readingAt(minIndex);
+  const max = readingAt(maxIndex);
+  if (min.reading.kind === 'outOfRange' || max.reading.kind === 'outOfRange') {
     const avg = max.reading.kind === 'outOfRange' ? max.reading : min.reading;
     return { min, max, avg, stdDevK: null, pixels, outOfRangePixels };
   }
 
-  // Sums are taken above the minimum, so that a flat region has a deviation of exactly 0.
-  const table = thermometer.table(values[lowest], values[highest]);
-  const minC = table[values[lowest] - firstRaw];
-  let sum = 0;
-  let sumOfSquares = 0;
-  for (let i = 0; i < values.length; i++) {
-    const raw = values[i];
-    const above = table[raw - firstRaw] - minC;
-    const weighted = above * counts[raw];
-    sum += weighted;
-    sumOfSquares += weighted * above;
-  }
-  const mean = sum / pixels;
-  const stdDevK = Math.sqrt(Math.max(0, sumOfSquares / pixels - mean * mean));
-  return { min, max, avg: { kind: 'temperature', celsius: minC + mean }, stdDevK, pixels, outOfRangePixels };
+  // Both limits hold in exact arithmetic; they keep rounding from giving a flat region a deviation.
+  const mean = clamp(sum / pixels, min.reading.celsius, max.reading.celsius);
+  const widthK = max.reading.celsius - min.reading.celsius;
+  const stdDevK = Math.sqrt(clamp(sumOfSquares / pixels - mean * mean, 0, widthK * widthK));
+  return { min, max, avg: { kind: 'temperature', celsius: mean }, stdDevK, pixels, outOfRangePixels };
 }

@@ -13,14 +13,18 @@ export interface Thermometer {
   readonly firstRaw: number;
   readonly lastRaw: number;
   read(raw: number): Reading;
-  /** °C at index `raw − firstRaw`, filled at least from `lowRaw` to `highRaw`. Both must be in range. */
-  table(lowRaw: number, highRaw: number): Float64Array;
+  /** °C by raw value, valid between the lowest and the highest value given to `cover` so far. */
+  readonly table: Float64Array;
+  /** Extends the table to a raw value. */
+  readonly cover: (raw: number) => void;
   /** The fractional raw value that a surface at this temperature gives, in range or not. */
   rawAt(celsius: number): number;
   /** The same conditions with another emissivity. Repeated calls share one table. */
   withEmissivity(emissivity: number): Thermometer;
 }
 
+/** Dwarfs any frame's sum of temperatures, so summing table entries also counts the pixels out of range. */
+export const OUT_OF_RANGE_ENTRY = 2 ** 50;
 /** Keeps a limit that falls exactly on a raw value inside the range. */
 const SLACK = 1e-7;
 /** Enough for every region, and a bound while a slider sweeps through values. */
@@ -35,28 +39,21 @@ export function createThermometer(calibration: Calibration, conditions: Conditio
   const cameraFirst = Math.ceil(rawOfApparent(calibration.minC) - SLACK);
   const cameraLast = Math.floor(rawOfApparent(calibration.maxC) + SLACK);
   const firstRaw = Math.max(cameraFirst, Math.ceil(rawAt(MODEL_RANGE.min) - SLACK));
-  const lastRaw = Math.min(cameraLast, Math.floor(rawAt(MODEL_RANGE.max) + SLACK), 0xffff);
+  const lastRaw = Math.min(cameraLast, Math.floor(rawAt(MODEL_RANGE.max) + SLACK));
 
   // A scene uses a small part of the range, so the table grows on demand and new conditions cost little.
-  const values = new Float64Array(Math.max(0, lastRaw - firstRaw + 1));
-  let filled: { low: number; high: number } | null = null;
+  const table = new Float64Array(0x10000);
+  let filledLow = Infinity;
+  let filledHigh = -Infinity;
   const variants = new Map<number, Thermometer>();
 
-  function fill(lowRaw: number, highRaw: number): void {
-    for (let raw = lowRaw; raw <= highRaw; raw++) values[raw - firstRaw] = celsiusAtRadiance(radianceAt(raw));
-  }
+  const entryAt = (raw: number): number =>
+    raw < firstRaw || raw > lastRaw ? OUT_OF_RANGE_ENTRY : celsiusAtRadiance(radianceAt(raw));
 
-  function table(lowRaw: number, highRaw: number): Float64Array {
-    filled ??= { low: lowRaw, high: lowRaw - 1 };
-    if (lowRaw < filled.low) {
-      fill(lowRaw, filled.low - 1);
-      filled.low = lowRaw;
-    }
-    if (highRaw > filled.high) {
-      fill(filled.high + 1, highRaw);
-      filled.high = highRaw;
-    }
-    return values;
+  function cover(raw: number): void {
+    if (filledLow > filledHigh) [filledLow, filledHigh] = [raw, raw - 1];
+    while (filledLow > raw) table[--filledLow] = entryAt(filledLow);
+    while (filledHigh < raw) table[++filledHigh] = entryAt(filledHigh);
   }
 
   function read(raw: number): Reading {
@@ -66,7 +63,8 @@ export function createThermometer(calibration: Calibration, conditions: Conditio
     if (raw < firstRaw) {
       return { kind: 'outOfRange', side: 'below', cause: radianceAt(raw) <= 0 ? 'reflection' : 'model' };
     }
-    return { kind: 'temperature', celsius: table(raw, raw)[raw - firstRaw] };
+    cover(raw);
+    return { kind: 'temperature', celsius: table[raw] };
   }
 
   function withEmissivity(emissivity: number): Thermometer {
@@ -80,6 +78,16 @@ export function createThermometer(calibration: Calibration, conditions: Conditio
     return variant;
   }
 
-  const thermometer = { calibration, conditions, firstRaw, lastRaw, read, table, rawAt, withEmissivity };
+  const thermometer = {
+    calibration,
+    conditions,
+    firstRaw,
+    lastRaw,
+    read,
+    table,
+    cover,
+    rawAt,
+    withEmissivity,
+  };
   return thermometer;
 }

@@ -3,7 +3,6 @@
  * interpolated linearly in both directions, which is good to 0.0005 °C. It assumes a sensor that is equally
  * sensitive across the band.
  */
-import { clamp } from './clamp';
 import type { Limits } from './Conditions';
 import { ZERO_CELSIUS_K } from './units';
 
@@ -32,11 +31,11 @@ const TABLE = Float64Array.from({ length: SEGMENTS + 1 }, (_, index) => {
   return FIRST_RADIATION_CONSTANT * t ** 4 * (planckTail(1 / (14 * t)) - planckTail(1 / (8 * t)));
 });
 
-function segmentAt(celsius: number): number {
-  return clamp(Math.floor((celsius - MODEL_RANGE.min) / STEP_K), 0, SEGMENTS - 1);
-}
+/** Neighbouring raw values mostly fall in one segment, so the last one found is tried first. */
+let lastSegment = 0;
 
 function segmentHolding(value: number): number {
+  if (TABLE[lastSegment] <= value && value < TABLE[lastSegment + 1]) return lastSegment;
   let low = 0;
   let high = SEGMENTS;
   while (high - low > 1) {
@@ -44,13 +43,14 @@ function segmentHolding(value: number): number {
     if (TABLE[middle] <= value) low = middle;
     else high = middle;
   }
+  lastSegment = low;
   return low;
 }
 
 export function radiance(celsius: number): number {
-  const segment = segmentAt(celsius);
-  const along = (celsius - MODEL_RANGE.min) / STEP_K - segment;
-  return TABLE[segment] + along * (TABLE[segment + 1] - TABLE[segment]);
+  const steps = (celsius - MODEL_RANGE.min) / STEP_K;
+  const segment = steps < 0 ? 0 : steps < SEGMENTS ? steps | 0 : SEGMENTS - 1;
+  return TABLE[segment] + (steps - segment) * (TABLE[segment + 1] - TABLE[segment]);
 }
 
 /** dL/dT, per kelvin. */
