@@ -4,13 +4,14 @@ import * as album from './catalogues/album';
 import * as camera from './catalogues/camera';
 import * as common from './catalogues/common';
 import * as guide from './catalogues/guide';
+import * as materials from './catalogues/materials';
 import * as picture from './catalogues/picture';
 import * as recording from './catalogues/recording';
 import * as reports from './catalogues/reports';
 import * as settings from './catalogues/settings';
 import type { Language } from './languages';
 
-const AREAS = { album, camera, common, guide, picture, recording, reports, settings };
+const AREAS = { album, camera, common, guide, materials, picture, recording, reports, settings };
 
 type English = { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['en'] };
 
