@@ -1,5 +1,5 @@
 import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
-import type { UsbId } from '../src/utils/camera/models';
+import type { UsbId } from '../src/utils/ports/Usb';
 import { withXmlResource } from './withXmlResource';
 
 type Named = { $: { 'android:name': string } };

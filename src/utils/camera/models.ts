@@ -1,9 +1,5 @@
-import type { Size } from '../thermal/Frame';
-
-export interface UsbId {
-  readonly vendorId: number;
-  readonly productId: number;
-}
+import type { UsbId } from '../ports/Usb';
+import type { Calibration, Size } from '../thermal/Frame';
 
 export interface Model extends UsbId {
   readonly name: string;
@@ -14,6 +10,9 @@ export interface Model extends UsbId {
   /** Whether a product with this ID has a visible-light lens, which appears as a second USB device. */
   readonly mayBeDual?: true;
 }
+
+/** Every model in high gain. No camera reports these, and low gain has no confirmed formula. */
+export const HIGH_GAIN: Calibration = { scale: 64, minC: -20, maxC: 150 };
 
 const REALTEK = 0x0bda;
 const RAYSENTEK = 0x3474;

@@ -1,1 +1,2 @@
-export type CameraErrorCode = 'camera/unsupported' | 'camera/start-failed';
+export type CameraErrorCode =
+  'camera/unsupported' | 'camera/start-failed' | 'camera/stream-stopped' | 'camera/settings-stuck';
