@@ -14,7 +14,7 @@ export interface FrameSource {
   setStream(stream: StandInState['stream'], durationMs?: number): void;
   /** Null while the stream is stalled. */
   frame(): Frame | null;
-  /** Null when there is no second lens, or its next picture is not due. */
+  /** Null until the second lens's next picture is due. */
   visibleFrame(): VisibleFrame | null;
 }
 
@@ -60,8 +60,8 @@ export function createFrameSource(state: StoreApi<StandInState>, encodeJpeg: Jpe
   }
 
   function visibleFrame(): VisibleFrame | null {
-    const { model, scene, dump, stream } = state.getState();
-    if (model !== 'dual' || dump || stream === 'stalled' || tsMs < visibleDueMs) return null;
+    const { scene } = state.getState();
+    if (tsMs < visibleDueMs) return null;
     visibleDueMs = tsMs - (tsMs % VISIBLE_INTERVAL_MS) + VISIBLE_INTERVAL_MS;
     const lens = (visibleLenses[scene] ??= createVisibleLens(SCENES[scene], encodeJpeg));
     return { jpeg: lens(tsMs - sceneStartMs), tsMs };

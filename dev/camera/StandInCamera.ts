@@ -46,6 +46,9 @@ export interface StandInCamera extends ThermalDevice {
   /** From now on frames come only from `emitFrames`, and connecting takes no time. */
   stopTimer(): void;
   startTimer(): void;
-  /** Advances the clock and sends a frame, `count` times, before it returns. The app must have connected. */
+  /**
+   * Advances the clock and sends a frame, `count` times, before it returns. The app must have connected.
+   * A USB model delivers a moment later, and only the last eight, since its queue holds no more.
+   */
   emitFrames(count: number, intervalMs?: number): void;
 }

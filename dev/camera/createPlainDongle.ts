@@ -1,13 +1,12 @@
-import { createNanoEvents } from 'nanoevents';
 import { AppError } from '../../src/utils/ports/AppError';
 import type { DeviceEvent, DeviceInfo } from '../../src/utils/ports/ThermalDevice';
-import type { Frame } from '../../src/utils/thermal/Frame';
+import { createDeviceEmitter } from './DeviceEmitter';
 import type { Dongle, Host } from './Dongle';
 
 /** A camera with no USB protocol in between, or a device that fails with the given error. */
 export function createPlainDongle(identity: DeviceInfo | AppError, host: Host): Dongle {
-  const events = createNanoEvents<{ event(event: DeviceEvent): void; frame(frame: Frame): void }>();
-  let connection: { streaming: boolean } | null = null;
+  const { events, subscriptions } = createDeviceEmitter();
+  let connection: symbol | null = null;
 
   function end(event: DeviceEvent): void {
     connection = null;
@@ -17,7 +16,7 @@ export function createPlainDongle(identity: DeviceInfo | AppError, host: Host): 
   async function connect(): Promise<void> {
     if (connection) return;
     if (identity instanceof AppError) return end({ type: 'failed', error: identity });
-    const attempt = { streaming: false };
+    const attempt = Symbol();
     connection = attempt;
     events.emit('event', { type: 'requestingPermission' });
     const granted = await host.askPermission();
@@ -26,7 +25,6 @@ export function createPlainDongle(identity: DeviceInfo | AppError, host: Host): 
     events.emit('event', { type: 'connecting' });
     await host.pause();
     if (connection !== attempt) return;
-    attempt.streaming = true;
     events.emit('event', { type: 'connected', info: identity });
   }
 
@@ -35,11 +33,13 @@ export function createPlainDongle(identity: DeviceInfo | AppError, host: Host): 
     async disconnect() {
       connection = null;
     },
-    onEvent: (listener) => events.on('event', listener),
-    onFrame: (listener) => events.on('frame', listener),
+    ...subscriptions,
     diagnostics: () => `Stand-in camera\n${JSON.stringify(identity, null, 2)}`,
-    isStreaming: () => connection?.streaming ?? false,
-    send: (frame) => events.emit('frame', frame),
+    send(frame) {
+      const visible = 'hasVisibleCamera' in identity && identity.hasVisibleCamera && host.visibleFrame();
+      if (visible) events.emit('visibleFrame', visible);
+      events.emit('frame', frame);
+    },
     pullOut: () => end({ type: 'detached' }),
   };
 }

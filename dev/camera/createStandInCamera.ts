@@ -1,7 +1,5 @@
-import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
-import type { DeviceEvent } from '../../src/utils/ports/ThermalDevice';
-import type { Frame, VisibleFrame } from '../../src/utils/thermal/Frame';
+import { createDeviceEmitter } from './DeviceEmitter';
 import type { Dongle, Host } from './Dongle';
 import { readDump } from './Dump';
 import { encodeJpegOnCanvas } from './encodeJpegOnCanvas';
@@ -17,11 +15,7 @@ const PAUSE_MS = 120;
 
 /** Node has no canvas, so a test of the dual model hands in its own encoder. */
 export function createStandInCamera(encodeJpeg: JpegEncoder = encodeJpegOnCanvas): StandInCamera {
-  const events = createNanoEvents<{
-    event(event: DeviceEvent): void;
-    frame(frame: Frame): void;
-    visibleFrame(frame: VisibleFrame): void;
-  }>();
+  const { events, subscriptions } = createDeviceEmitter();
   const state = createStore<StandInState>(() => ({
     plugged: false,
     model: 'single',
@@ -32,11 +26,13 @@ export function createStandInCamera(encodeJpeg: JpegEncoder = encodeJpegOnCanvas
   }));
   const source = createFrameSource(state, encodeJpeg);
   let dongle: Dongle | null = null;
+  let connected = false;
   let refusesNext = false;
   let timed = true;
   let cancelTimer: (() => void) | null = null;
 
   const host: Host = {
+    visibleFrame: source.visibleFrame,
     async pause() {
       if (timed) await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
     },
@@ -50,16 +46,13 @@ export function createStandInCamera(encodeJpeg: JpegEncoder = encodeJpegOnCanvas
 
   function step(intervalMs: number): void {
     source.advance(intervalMs);
-    if (!dongle?.isStreaming()) return;
-    const visible = source.visibleFrame();
-    if (visible) events.emit('visibleFrame', visible);
-    const frame = source.frame();
-    if (frame) dongle.send(frame);
+    const frame = connected && source.frame();
+    if (frame) dongle?.send(frame);
   }
 
   /** The timer runs only during a connection, so an idle camera keeps no process alive. */
   function updateTimer(): void {
-    if (timed && dongle?.isStreaming()) {
+    if (timed && connected) {
       cancelTimer ??= startFrameTimer((lostMs) =>
         step(lostMs + state.getState().clockRate * FRAME_INTERVAL_MS),
       );
@@ -79,7 +72,9 @@ export function createStandInCamera(encodeJpeg: JpegEncoder = encodeJpegOnCanvas
     const { model, dump } = state.getState();
     dongle = (dump ? dumpModel(dump) : MODELS[model]).create(host);
     dongle.onFrame((frame) => events.emit('frame', frame));
+    dongle.onVisibleFrame((frame) => events.emit('visibleFrame', frame));
     dongle.onEvent((event) => {
+      connected = event.type === 'connected';
       updateTimer();
       events.emit('event', event);
     });
@@ -108,12 +103,11 @@ export function createStandInCamera(encodeJpeg: JpegEncoder = encodeJpegOnCanvas
       else events.emit('event', { type: 'detached' });
     },
     async disconnect() {
-      await dongle?.disconnect();
+      connected = false;
       updateTimer();
+      await dongle?.disconnect();
     },
-    onEvent: (listener) => events.on('event', listener),
-    onFrame: (listener) => events.on('frame', listener),
-    onVisibleFrame: (listener) => events.on('visibleFrame', listener),
+    ...subscriptions,
     diagnostics: () => dongle?.diagnostics() ?? 'Stand-in camera, unplugged',
 
     state,

@@ -1,6 +1,11 @@
 import { AppError } from '../../src/utils/ports/AppError';
 import type { DeviceInfo } from '../../src/utils/ports/ThermalDevice';
+import { createMasterP2Camera } from '../usb/createMasterP2Camera';
+import { createMasterP3Camera } from '../usb/createMasterP3Camera';
+import { createTiny1cCamera } from '../usb/createTiny1cCamera';
+import { createVisibleCamera } from '../usb/createVisibleCamera';
 import { createPlainDongle } from './createPlainDongle';
+import { createUsbDongle, type UsbParts } from './createUsbDongle';
 import type { Dongle, Host } from './Dongle';
 import type { Dump } from './Dump';
 import { CALIBRATION, SENSOR } from './sensor';
@@ -35,10 +40,19 @@ function plainModel(title: string, identity: DeviceInfo | AppError): Model {
   return { title, create: (host) => createPlainDongle(identity, host) };
 }
 
+function usbModel(name: string, parts: UsbParts): Model {
+  return { title: `USB: ${name}`, create: (host) => createUsbDongle(parts, host) };
+}
+
 export const MODELS = {
   single: plainModel('Single lens', SINGLE),
   dual: plainModel('Dual lens', DUAL),
   unknown: plainModel('Unknown device', new AppError('camera/unsupported', { detail: '1234:abcd' })),
+  p2pro: usbModel('P2 Pro / TC001', (raw) => [createTiny1cCamera(raw)]),
+  p2proCold: usbModel('P2 Pro, cold start', (raw) => [createTiny1cCamera(raw, { coldStart: true })]),
+  tc001plus: usbModel('TC001 Plus', (raw, jpeg) => [createTiny1cCamera(raw), createVisibleCamera(jpeg)]),
+  masterP2: usbModel('Thermal Master P2', (raw) => [createMasterP2Camera(raw)]),
+  masterP3: usbModel('Thermal Master P3', (raw) => [createMasterP3Camera(raw)]),
 };
 export type ModelName = keyof typeof MODELS;
 
