@@ -1,7 +1,7 @@
 const shared = {
   roots: ['<rootDir>/test'],
   transform: { '\\.[jt]sx?$': 'babel-jest' },
-  transformIgnorePatterns: ['/node_modules/(?!(nanoevents|@shopify/react-native-skia)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(nanoevents|d3-array|internmap|@shopify/react-native-skia)/)'],
 };
 
 module.exports = {
@@ -18,7 +18,7 @@ module.exports = {
       displayName: 'drawing',
       testMatch: ['**/test/drawing/**/*.test.ts'],
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
-      setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js'],
+      setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/drawing/setup.ts'],
     },
   ],
 };
