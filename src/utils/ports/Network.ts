@@ -1,0 +1,4 @@
+export interface Network {
+  /** Asks the system, and sends nothing. */
+  isOnline(): Promise<boolean>;
+}
