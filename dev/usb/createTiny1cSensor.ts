@@ -7,6 +7,8 @@ export interface Tiny1cSettings {
   gain: number;
 }
 
+const { imul, sqrt } = Math;
+
 const FILL_FRAMES = 75;
 const UNCALIBRATED_FRAMES = 225;
 const SHUTTER = { everyFrames: 750, frames: 13 };
@@ -18,7 +20,7 @@ const ERROR_AFTER_GAIN_CHANGE = -5 * 64;
 
 /** Each pixel's own offset before calibration. Neighbours differ by about 320 counts. */
 function fixedPattern(pixel: number): number {
-  const hash = Math.imul(pixel ^ (Math.imul(pixel, 0x85ebca6b) >>> 13), 0xc2b2ae35) >>> 8;
+  const hash = imul(pixel ^ (imul(pixel, 0x85ebca6b) >>> 13), 0xc2b2ae35) >>> 8;
   return ((hash % 240) - 120) * 4;
 }
 
@@ -41,7 +43,7 @@ export function createTiny1cSensor(
     if (age <= UNCALIBRATED_FRAMES) return scene.map((raw, pixel) => raw + fixedPattern(pixel));
     if (share === 1) return offset === 0 ? scene : scene.map((raw) => raw + offset);
     const reflected = (1 - share) * SURROUNDINGS_RAW ** 4;
-    return scene.map((raw) => ((raw * raw * raw * raw - reflected) / share) ** 0.25 + offset);
+    return scene.map((raw) => sqrt(sqrt((raw * raw * raw * raw - reflected) / share)) + offset);
   }
 
   return () => {

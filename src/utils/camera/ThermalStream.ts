@@ -65,22 +65,22 @@ export function createThermalStream(
   }
 
   /** Facts go out before frames turn live, so that the first capture already has them. */
-  async function checkCamera(): Promise<void> {
-    if (camera.settings) {
-      await neutraliseSettings(link, camera.settings, {
-        suspects,
-        onWrong: judge.hold,
-        onUnreadable: () => judge.release('now'),
-      });
-    }
-    learn({ ...describe(model, await camera.identify()), settingsVerified: camera.settings !== null });
+  async function endCheck(settingsVerified: boolean): Promise<void> {
+    learn({ ...describe(model, await camera.identify()), settingsVerified });
     if (suspects.has('gain')) judge.release('afterShutter');
     else judge.release(suspects.size > 0 || camera.needsSettling ? 'afterSettling' : 'now');
   }
 
+  async function checkCamera(): Promise<void> {
+    if (!camera.settings) return endCheck(false);
+    const watcher = { suspects, onWrong: judge.hold, onUnreadable: () => endCheck(false) };
+    await neutraliseSettings(link, camera.settings, watcher);
+    await endCheck(true);
+  }
+
   async function readFrames(): Promise<never> {
     for (;;) {
-      const { bytes, tsMs } = await link.connection.nextFrame();
+      const { bytes, tsMs } = await link.nextFrame();
       link.lifetime.throwIfEnded();
       lastBytes = bytes.length;
       const raw = camera.decode(bytes);
@@ -113,7 +113,7 @@ export function createThermalStream(
         `${info.model}, firmware ${info.firmware ?? 'unknown'}`,
         `settings ${info.settingsVerified ? 'verified' : 'unverified'}`,
         `${frameNo} frames taken, ${rejected} rejected, the last of ${lastBytes} bytes`,
-        link.connection.streamSummary(),
+        link.streamSummary(),
       ].join('; '),
   };
 }

@@ -1,9 +1,9 @@
 import { createNanoEvents } from 'nanoevents';
 import type { DeviceEvent, ThermalDevice } from '../ports/ThermalDevice';
-import type { Usb, UsbEvent } from '../ports/Usb';
+import type { Usb, UsbDevice, UsbEvent } from '../ports/Usb';
 import type { Frame, VisibleFrame } from '../thermal/Frame';
 import { createJournal } from './Journal';
-import { formatUsbId } from './models';
+import { formatUsbId, modelOf } from './models';
 import { createPermissions } from './Permissions';
 import { createSession, type PlugMemory, type Session, type SessionHost } from './Session';
 
@@ -21,6 +21,8 @@ export function createUsbThermalDevice(usb: Usb): ThermalDevice {
   let running: Session | null = null;
   /** Running or not, this is the session whose outcome the app shows. */
   let latest: Session | null = null;
+  /** A camera plugged in while a session was running, which that session may not have seen. */
+  let newcomer: UsbDevice | null = null;
   let released: Promise<void> = Promise.resolve();
 
   function emit(event: DeviceEvent): void {
@@ -55,7 +57,9 @@ export function createUsbThermalDevice(usb: Usb): ThermalDevice {
     await session.end();
     if (running !== session) return;
     running = null;
+    const missed = newcomer && !session.uses(newcomer);
     emit(outcome);
+    if (missed) emit({ type: 'attached' });
   }
 
   function onUsbEvent({ type, device }: UsbEvent): void {
@@ -67,6 +71,7 @@ export function createUsbThermalDevice(usb: Usb): ThermalDevice {
     }
     if (type === 'detached') memories.delete(device.name);
     else if (!running) emit({ type: 'attached' });
+    else if (modelOf(device)) newcomer = device;
   }
   usb.onEvent(onUsbEvent);
 
@@ -75,6 +80,7 @@ export function createUsbThermalDevice(usb: Usb): ThermalDevice {
       if (running) return;
       const session = createSession(host);
       running = latest = session;
+      newcomer = null;
       await new Promise<void>((resolve) => void run(session, resolve).finally(resolve));
     },
     disconnect: release,

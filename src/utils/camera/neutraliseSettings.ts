@@ -6,8 +6,8 @@ export interface SettingsWatcher {
   /** Settings found wrong since the camera last gave a live frame. It outlives a connection. */
   readonly suspects: Set<CameraSetting>;
   onWrong(): void;
-  /** The camera has had ample time and has not answered. It is still asked now and then. */
-  onUnreadable(): void;
+  /** Called once, when the camera has had ample time and has not answered. It is still asked now and then. */
+  onUnreadable(): Promise<void>;
 }
 
 /** Gain comes first, in case a switch of gain loads other values. */
@@ -20,14 +20,16 @@ const SLOW_RETRY_MS = 5000;
 /**
  * Another app may have left the camera correcting its own pixels, and ours would then be a second
  * correction. Resolves once all three settings read as neutral in one round. Rejects if one was seen wrong
- * and has not been seen right since.
+ * and no such round follows.
  */
 export async function neutraliseSettings(
   { lifetime, log }: Link,
   channel: SettingsChannel,
   { suspects, onWrong, onUnreadable }: SettingsWatcher,
 ): Promise<void> {
+  const logged = new Set<string>();
   let deadline = performance.now() + PATIENCE_MS;
+  let wasOverdue = false;
 
   async function check(setting: CameraSetting): Promise<boolean> {
     try {
@@ -39,7 +41,9 @@ export async function neutraliseSettings(
       await channel.makeNeutral(setting);
     } catch (error) {
       lifetime.throwIfEnded();
-      log(`${setting}: ${error}`);
+      const line = `${setting}: ${error}`;
+      if (!logged.has(line)) log(line);
+      logged.add(line);
     }
     return false;
   }
@@ -53,7 +57,8 @@ export async function neutraliseSettings(
     // Only a round that began after the deadline gives up, however long the app was held up before it.
     const overdue = roundStart >= deadline;
     if (overdue && suspects.size > 0) throw new AppError('camera/settings-stuck');
-    if (overdue) onUnreadable();
+    if (overdue && !wasOverdue) await onUnreadable();
+    wasOverdue = overdue;
     await lifetime.wait(overdue ? SLOW_RETRY_MS : RETRY_MS);
   }
 }

@@ -20,14 +20,14 @@ function wholeJpeg(bytes: Uint8Array): Uint8Array | null {
 
 /** Runs the visible-light half of a dual camera. It rejects when that stream fails or ends. */
 export async function streamVisible(link: Link, onFrame: (frame: VisibleFrame) => void): Promise<never> {
-  const video = parseDescriptors(link.connection.descriptors);
+  const video = parseDescriptors(link.descriptors);
   const mode = video?.modes
     .filter(({ encoding }) => encoding === 'mjpeg')
     .sort((a, b) => distanceFromWanted(a) - distanceFromWanted(b))[0];
   if (!video || !mode) throw new Error('It offers no MJPEG');
   await startVideo(link, video, mode);
   for (;;) {
-    const { bytes, tsMs } = await link.connection.nextFrame();
+    const { bytes, tsMs } = await link.nextFrame();
     link.lifetime.throwIfEnded();
     const jpeg = wholeJpeg(bytes);
     if (jpeg) onFrame({ jpeg, tsMs });

@@ -1,5 +1,5 @@
 import { decodeFrame, wireBytes } from '../decodeFrame';
-import { claimCamera, type Link } from '../Link';
+import type { Link } from '../Link';
 import type { Model } from '../models';
 import { viewOf } from '../viewOf';
 import type { Family } from './Family';
@@ -24,14 +24,14 @@ const READ_BYTES = 16_384;
 const MARKER = { bytes: 12, start: 0x8c, end: 0x8e };
 
 /** The camera expects its status to be read after each step. No status is known to mean failure. */
-async function send({ connection }: Link, command: keyof typeof COMMANDS): Promise<Uint8Array> {
+async function send(link: Link, command: keyof typeof COMMANDS): Promise<Uint8Array> {
   const { hex, replyLength } = COMMANDS[command];
   const bytes = Uint8Array.from(hex.split(' '), (pair) => parseInt(pair, 16));
-  await connection.controlOut(SEND, bytes);
-  await connection.controlIn(READ_STATUS, 1);
+  await link.controlOut(SEND, bytes);
+  await link.controlIn(READ_STATUS, 1);
   if (replyLength === 0) return new Uint8Array();
-  const reply = await connection.controlIn(READ_REPLY, replyLength);
-  await connection.controlIn(READ_STATUS, 1);
+  const reply = await link.controlIn(READ_REPLY, replyLength);
+  await link.controlIn(READ_STATUS, 1);
   return reply;
 }
 
@@ -48,19 +48,19 @@ export function decodeMarkedFrame(model: Model, bytes: Uint8Array): Uint16Array 
 
 /** Thermal Master P3 and P1: a vendor protocol over bulk transfers. Without the waits nothing arrives. */
 export const startMasterP3: Family = async (link, model) => {
-  const { connection, lifetime } = link;
-  await claimCamera(link, INTERFACE.commands, INTERFACE.stream);
+  const { lifetime } = link;
+  await link.claim(INTERFACE.commands, INTERFACE.stream);
   const identity = await readIdentity(link, (fact) => send(link, fact));
 
   await send(link, 'start');
   await lifetime.wait(1000);
-  await connection.selectAlternate(INTERFACE.stream, 1);
-  await connection.controlOut(ENABLE_STREAM, new Uint8Array());
+  await link.selectAlternate(INTERFACE.stream, 1);
+  await link.controlOut(ENABLE_STREAM, new Uint8Array());
   await lifetime.wait(2000);
   // This read is part of the start sequence, and normally times out.
-  await connection.bulkIn(ENDPOINT, READ_BYTES, 100).catch(() => undefined);
+  await link.bulkIn(ENDPOINT, READ_BYTES, 100).catch(() => undefined);
   await send(link, 'start');
-  await connection.startStream({
+  await link.startStream({
     transfer: 'bulk',
     endpoint: ENDPOINT,
     packetBytes: READ_BYTES,

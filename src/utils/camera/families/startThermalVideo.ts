@@ -11,7 +11,7 @@ import { NO_IDENTITY, type Family } from './Family';
  */
 export const startThermalVideo: Family = async (link, model) => {
   const { width, height } = wireSize(model);
-  const video = parseDescriptors(link.connection.descriptors);
+  const video = parseDescriptors(link.descriptors);
   const mode = video?.modes.find((m) => m.encoding === 'yuy2' && m.width === width && m.height === height);
   if (!video || !mode) {
     // Ordinary webcams use these IDs too.

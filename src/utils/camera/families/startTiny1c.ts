@@ -28,13 +28,13 @@ const STATUS = { failed: 0xfc, busy: 0x03 };
 const POLL_MS = 10;
 const BUSY_LIMIT_MS = 5000;
 
-function write({ connection }: Link, index: number, bytes: number[]): Promise<void> {
+function write(link: Link, index: number, bytes: number[]): Promise<void> {
   const request = { requestType: 0x41, request: 0x45, value: 0x78, index };
-  return connection.controlOut(request, Uint8Array.from(bytes));
+  return link.controlOut(request, Uint8Array.from(bytes));
 }
 
-async function read({ connection }: Link, index: number, length: number): Promise<Uint8Array> {
-  const reply = await connection.controlIn({ requestType: 0xc1, request: 0x44, value: 0x78, index }, length);
+async function read(link: Link, index: number, length: number): Promise<Uint8Array> {
+  const reply = await link.controlIn({ requestType: 0xc1, request: 0x44, value: 0x78, index }, length);
   if (reply.length !== length) throw new Error(`Got ${reply.length} of ${length} bytes`);
   return reply;
 }

@@ -1,4 +1,4 @@
-import type { UsbConnection } from '../../ports/Usb';
+import type { Link } from '../Link';
 import { viewOf } from '../viewOf';
 import type { VideoMode } from './parseDescriptors';
 
@@ -16,20 +16,20 @@ function blockBytes(uvcVersion: number): number {
 
 /** UVC's probe and commit. Resolves to the most bytes that the camera wants to send in one packet. */
 export async function negotiate(
-  connection: UsbConnection,
+  link: Link,
   uvcVersion: number,
   { interfaceNumber: index, formatIndex, frameIndex, interval }: VideoMode,
 ): Promise<number> {
   const wish = new Uint8Array(blockBytes(uvcVersion));
   wish.set([KEEP_INTERVAL_HINT, 0, formatIndex, frameIndex]);
   viewOf(wish).setUint32(4, interval, true);
-  await connection.controlOut({ ...SET_CURRENT, value: PROBE, index }, wish);
+  await link.controlOut({ ...SET_CURRENT, value: PROBE, index }, wish);
 
   // The camera may answer with another mode, and its default one holds no temperatures.
-  const reply = await connection.controlIn({ ...GET_CURRENT, value: PROBE, index }, wish.length);
+  const reply = await link.controlIn({ ...GET_CURRENT, value: PROBE, index }, wish.length);
   if (reply.length < SHORTEST_BLOCK || reply[2] !== formatIndex || reply[3] !== frameIndex) {
     throw new Error(`Asked for format ${formatIndex}, frame ${frameIndex}; the reply was ${reply.join(' ')}`);
   }
-  await connection.controlOut({ ...SET_CURRENT, value: COMMIT, index }, reply);
+  await link.controlOut({ ...SET_CURRENT, value: COMMIT, index }, reply);
   return viewOf(reply).getUint32(22, true);
 }

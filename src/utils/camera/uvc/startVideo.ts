@@ -1,4 +1,4 @@
-import { claimCamera, type Link } from '../Link';
+import type { Link } from '../Link';
 import { negotiate } from './negotiate';
 import type { Alternate, VideoFunction, VideoMode } from './parseDescriptors';
 
@@ -12,10 +12,10 @@ function alternatesFor(video: VideoFunction, mode: VideoMode, payloadBytes: numb
 }
 
 export async function startVideo(link: Link, video: VideoFunction, mode: VideoMode): Promise<void> {
-  const { connection, lifetime, log } = link;
-  await claimCamera(link, video.controlInterface, mode.interfaceNumber);
-  await connection.selectAlternate(mode.interfaceNumber, 0);
-  const payloadBytes = await negotiate(connection, video.uvcVersion, mode);
+  const { lifetime, log } = link;
+  await link.claim(video.controlInterface, mode.interfaceNumber);
+  await link.selectAlternate(mode.interfaceNumber, 0);
+  const payloadBytes = await negotiate(link, video.uvcVersion, mode);
   log(`${mode.encoding} ${mode.width}x${mode.height} agreed, payload ${payloadBytes} bytes`);
 
   // JPEG cameras ask for far more bandwidth than they use, so a full bus can still carry them on less.
@@ -24,8 +24,8 @@ export async function startVideo(link: Link, video: VideoFunction, mode: VideoMo
   const maxFrameBytes = mode.width * mode.height * 2;
   for (const { alternate, endpoint, packetBytes } of tries) {
     try {
-      await connection.selectAlternate(mode.interfaceNumber, alternate);
-      await connection.startStream({ transfer: 'isochronous', endpoint, packetBytes, maxFrameBytes });
+      await link.selectAlternate(mode.interfaceNumber, alternate);
+      await link.startStream({ transfer: 'isochronous', endpoint, packetBytes, maxFrameBytes });
       log(`streaming on alternate ${alternate}, ${packetBytes} bytes a packet`);
       return;
     } catch (error) {
