@@ -17,7 +17,7 @@ export const de: Translation<typeof en> = {
       'Ein Bericht fasst höchstens {{limit}} Aufnahmen. Entfernen Sie einige, um ihn zu speichern.',
     tooLong: 'Verwenden Sie höchstens {{limit}} Zeichen.',
     tooManyLines: 'Verwenden Sie höchstens {{limit}} Zeilen, damit der Text auf die Seite passt.',
-    unreadableDate: 'Geben Sie Tag, Monat und Jahr an, etwa {{example}}.',
+    unreadableDate: 'Geben Sie Tag, Monat und Jahr an, etwa 31.01.2027.',
     impossibleDate: 'Diesen Tag gibt es im Kalender nicht.',
     ambiguousDate: 'Das kann der {{first}} oder der {{second}} sein. Schreiben Sie den Monat aus.',
   },
@@ -50,13 +50,13 @@ export const de: Translation<typeof en> = {
     empty: 'Noch keine Berichte',
     emptyHint:
       'Ein Bericht macht aus Ihren Aufnahmen ein PDF für den Auftraggeber, mit einer Seite Messwerte je Aufnahme.',
-    draft: 'Ungespeicherter Entwurf',
+    unreadable:
+      'Einige Berichte sind nicht lesbar: Sie sind beschädigt oder brauchen ein neueres Kelvmark. Ihre Dateien bleiben unverändert.',
     continueDraft: 'Entwurf fortsetzen',
     unsavedChanges: 'Es gibt ungespeicherte Änderungen, die nicht im PDF stehen.',
     outOfDate:
       'Veraltet: Der Inhalt hat sich geändert. Vor dem Öffnen oder Teilen wird das PDF neu erstellt.',
     uploadOutOfDate: 'Veraltet: Die hochgeladene Kopie zeigt noch die alten Bilder und Texte.',
-    more: 'Mehr zu {{title}}',
   },
   states: {
     local: 'Auf diesem Telefon',
@@ -75,10 +75,9 @@ export const de: Translation<typeof en> = {
     open: 'Öffnen',
     share: 'Teilen',
     upload: 'Hochladen',
-    uploadAgain: 'Erneut hochladen',
     retry: 'Wiederholen',
     copyLink: 'Link kopieren',
-    edit: 'Bearbeiten',
+    edit: '{{title}} bearbeiten',
     delete: 'Löschen',
   },
   firstUpload: {
@@ -92,8 +91,13 @@ export const de: Translation<typeof en> = {
       'Ihr Link zeigt noch die alten Bilder und Texte. Laden Sie die aktuelle Fassung hoch; danach wird der Link kopiert.',
   },
   linkCopied: 'Link kopiert. Er gilt bis {{until}}.',
+  inUse: {
+    removed_one: 'Was Sie löschen, wird auch aus {{count}} Bericht entfernt.',
+    removed_other: 'Was Sie löschen, wird auch aus {{count}} Berichten entfernt.',
+    uploaded: 'Eine hochgeladene Kopie zeigt die alten Bilder, bis Sie sie erneut hochladen.',
+  },
   deleting: {
-    title: 'Diesen Bericht löschen?',
+    title: '„{{title}}“ löschen?',
     local: 'Seine Aufnahmen bleiben im Album.',
     uploaded:
       'Auch die hochgeladene Kopie wird gelöscht, und ihre Links funktionieren nicht mehr. Die Aufnahmen bleiben im Album.',

@@ -13,7 +13,7 @@ export const en = {
     tooManyItems: 'A report holds at most {{limit}} captures. Remove some to save it.',
     tooLong: 'Use at most {{limit}} characters.',
     tooManyLines: 'Use at most {{limit}} lines, so that it fits the page.',
-    unreadableDate: 'Write day, month and year, such as {{example}}.',
+    unreadableDate: 'Write day, month and year, such as 31 Jan 2027.',
     impossibleDate: 'The calendar has no such day.',
     ambiguousDate: 'This could be {{first}} or {{second}}. Write the month as a word.',
   },
@@ -45,12 +45,12 @@ export const en = {
   list: {
     empty: 'No reports yet',
     emptyHint: 'A report turns your captures into a PDF for a client, with a page of temperatures for each.',
-    draft: 'Unsaved draft',
+    unreadable:
+      'Some reports cannot be read: they are damaged, or need a newer Kelvmark. Their files are untouched.',
     continueDraft: 'Continue draft',
     unsavedChanges: 'It has unsaved changes, which are not in the PDF.',
     outOfDate: 'Out of date: something in it has changed. Open or Share makes a new PDF first.',
     uploadOutOfDate: 'Out of date: the uploaded copy still shows the old pictures and text.',
-    more: 'More for {{title}}',
   },
   states: { local: 'On this phone', uploading: 'Uploading', uploaded: 'Uploaded', failed: 'Upload failed' },
   steps: {
@@ -64,10 +64,9 @@ export const en = {
     open: 'Open',
     share: 'Share',
     upload: 'Upload',
-    uploadAgain: 'Upload again',
     retry: 'Retry',
     copyLink: 'Copy link',
-    edit: 'Edit',
+    edit: 'Edit {{title}}',
     delete: 'Delete',
   },
   firstUpload: {
@@ -81,8 +80,13 @@ export const en = {
       'Its link still shows the old pictures and text. Upload the current version, and the link is copied.',
   },
   linkCopied: 'Link copied. It works until {{until}}.',
+  inUse: {
+    removed_one: 'What you delete is also removed from {{count}} report.',
+    removed_other: 'What you delete is also removed from {{count}} reports.',
+    uploaded: 'An uploaded copy still shows the old pictures until you upload it again.',
+  },
   deleting: {
-    title: 'Delete this report?',
+    title: 'Delete “{{title}}”?',
     local: 'Its captures stay in the Album.',
     uploaded: 'The uploaded copy is deleted too, and its links stop working. Its captures stay in the Album.',
     done: 'Report deleted',

@@ -16,7 +16,7 @@ export const es: Translation<typeof en> = {
     tooManyItems: 'Un informe admite {{limit}} capturas como máximo. Quita algunas para guardarlo.',
     tooLong: 'Usa {{limit}} caracteres como máximo.',
     tooManyLines: 'Usa {{limit}} líneas como máximo para que quepa en la página.',
-    unreadableDate: 'Escribe día, mes y año; por ejemplo, {{example}}.',
+    unreadableDate: 'Escribe día, mes y año; por ejemplo, 31/01/2027.',
     impossibleDate: 'Ese día no existe en el calendario.',
     ambiguousDate: 'Puede ser el {{first}} o el {{second}}. Escribe el mes con letras.',
   },
@@ -49,13 +49,13 @@ export const es: Translation<typeof en> = {
     empty: 'Aún no hay informes',
     emptyHint:
       'Un informe convierte tus capturas en un PDF para el cliente, con una página de temperaturas por captura.',
-    draft: 'Borrador sin guardar',
+    unreadable:
+      'Algunos informes no se pueden leer: están dañados o necesitan un Kelvmark más reciente. Sus archivos siguen intactos.',
     continueDraft: 'Continuar borrador',
     unsavedChanges: 'Tiene cambios sin guardar, que no están en el PDF.',
     outOfDate:
       'Desactualizado: su contenido ha cambiado. Al abrirlo o compartirlo se crea antes un PDF nuevo.',
     uploadOutOfDate: 'Desactualizado: la copia subida aún muestra las imágenes y el texto anteriores.',
-    more: 'Más opciones de {{title}}',
   },
   states: { local: 'En este teléfono', uploading: 'Subiendo', uploaded: 'Subido', failed: 'Error al subir' },
   steps: {
@@ -69,10 +69,9 @@ export const es: Translation<typeof en> = {
     open: 'Abrir',
     share: 'Compartir',
     upload: 'Subir',
-    uploadAgain: 'Volver a subir',
     retry: 'Reintentar',
     copyLink: 'Copiar enlace',
-    edit: 'Editar',
+    edit: 'Editar {{title}}',
     delete: 'Eliminar',
   },
   firstUpload: {
@@ -86,8 +85,13 @@ export const es: Translation<typeof en> = {
       'Su enlace aún muestra las imágenes y el texto anteriores. Sube la versión actual y se copiará el enlace.',
   },
   linkCopied: 'Enlace copiado. Funciona hasta el {{until}}.',
+  inUse: {
+    removed_one: 'Lo que elimines también se quita de {{count}} informe.',
+    removed_other: 'Lo que elimines también se quita de {{count}} informes.',
+    uploaded: 'Una copia subida muestra las imágenes anteriores hasta que la vuelvas a subir.',
+  },
   deleting: {
-    title: '¿Eliminar este informe?',
+    title: '¿Eliminar «{{title}}»?',
     local: 'Sus capturas seguirán en el álbum.',
     uploaded:
       'También se elimina la copia subida, y sus enlaces dejan de funcionar. Sus capturas seguirán en el álbum.',

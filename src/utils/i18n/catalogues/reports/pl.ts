@@ -18,7 +18,7 @@ export const pl: PolishTranslation<typeof en> = {
     tooManyItems: 'Raport mieści najwyżej {{limit}} ujęć. Usuń część, aby go zapisać.',
     tooLong: 'Użyj najwyżej {{limit}} znaków.',
     tooManyLines: 'Użyj najwyżej {{limit}} wierszy, aby tekst zmieścił się na stronie.',
-    unreadableDate: 'Wpisz dzień, miesiąc i rok, np. {{example}}.',
+    unreadableDate: 'Wpisz dzień, miesiąc i rok, np. 31.01.2027.',
     impossibleDate: 'W kalendarzu nie ma takiego dnia.',
     ambiguousDate: 'To może być {{first}} albo {{second}}. Wpisz miesiąc słownie.',
   },
@@ -52,12 +52,12 @@ export const pl: PolishTranslation<typeof en> = {
   list: {
     empty: 'Nie ma jeszcze raportów',
     emptyHint: 'Raport to plik PDF dla klienta, w którym każde ujęcie ma własną stronę z temperaturami.',
-    draft: 'Niezapisany szkic',
+    unreadable:
+      'Części raportów nie można odczytać: są uszkodzone lub wymagają nowszej wersji aplikacji. Ich pliki pozostały nietknięte.',
     continueDraft: 'Dokończ szkic',
     unsavedChanges: 'Ma niezapisane zmiany, których nie ma w pliku PDF.',
     outOfDate: 'Nieaktualny: jego treść się zmieniła. Przed otwarciem lub udostępnieniem powstanie nowy PDF.',
     uploadOutOfDate: 'Nieaktualny: wysłana kopia nadal pokazuje poprzednie obrazy i tekst.',
-    more: 'Więcej: {{title}}',
   },
   states: {
     local: 'W tym telefonie',
@@ -76,10 +76,9 @@ export const pl: PolishTranslation<typeof en> = {
     open: 'Otwórz',
     share: 'Udostępnij',
     upload: 'Wyślij',
-    uploadAgain: 'Wyślij ponownie',
     retry: 'Ponów',
     copyLink: 'Kopiuj link',
-    edit: 'Edytuj',
+    edit: 'Edytuj: {{title}}',
     delete: 'Usuń',
   },
   firstUpload: {
@@ -93,8 +92,15 @@ export const pl: PolishTranslation<typeof en> = {
       'Link nadal pokazuje poprzednie obrazy i tekst. Wyślij aktualną wersję, a link zostanie skopiowany.',
   },
   linkCopied: 'Skopiowano link. Działa do {{until}}.',
+  inUse: {
+    removed_one: 'To, co usuniesz, zniknie też z {{count}} raportu.',
+    removed_few: 'To, co usuniesz, zniknie też z {{count}} raportów.',
+    removed_many: 'To, co usuniesz, zniknie też z {{count}} raportów.',
+    removed_other: 'To, co usuniesz, zniknie też z {{count}} raportu.',
+    uploaded: 'Wysłana kopia pokazuje poprzednie obrazy, dopóki nie wyślesz jej ponownie.',
+  },
   deleting: {
-    title: 'Usunąć ten raport?',
+    title: 'Usunąć raport „{{title}}”?',
     local: 'Jego ujęcia zostaną w albumie.',
     uploaded: 'Wysłana kopia też zostanie usunięta, a linki przestaną działać. Ujęcia zostaną w albumie.',
     done: 'Usunięto raport',
