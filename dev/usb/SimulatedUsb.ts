@@ -15,7 +15,7 @@ export interface SimulatedUsb extends Usb {
 }
 
 /** Stands in for the user at one of Android's dialogs: for a device, or for the CAMERA permission. */
-export type PermissionDialog = (subject: UsbDevice | 'camera') => Promise<boolean>;
+type PermissionDialog = (subject: UsbDevice | 'camera') => Promise<boolean>;
 
 interface Socket {
   readonly device: SimulatedDevice;

@@ -1,7 +1,7 @@
 import { demand, hexOf, setupOf, textReply, type RawSource, type SimulatedDevice } from './SimulatedDevice';
 import { wireFrame } from './wireFrame';
 
-export interface MasterP3Options {
+interface MasterP3Options {
   readonly model?: 'P3' | 'P1';
   /** Another app has left it in low gain. */
   readonly lowGain?: boolean;

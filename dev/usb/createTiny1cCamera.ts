@@ -3,7 +3,7 @@ import { createUvcDevice } from './createUvcDevice';
 import { demand, hexOf, setupOf, textReply, type RawSource, type SimulatedDevice } from './SimulatedDevice';
 import { wireFrame } from './wireFrame';
 
-export interface Tiny1cOptions {
+interface Tiny1cOptions {
   /** 3 s of fill, 6 s of uncalibrated frames, and no answer to commands for 4.5 s. */
   readonly coldStart?: boolean;
   /** What another app has left set. */

@@ -111,6 +111,22 @@ test('a stream that dies with the camera still plugged in is a failure, and Retr
   await rig.untilLive();
 });
 
+test('a new connection waits until the last one has let go of the camera', async () => {
+  const wrap = (usb) => ({
+    ...usb,
+    async open(name) {
+      const connection = await usb.open(name);
+      const close = () => new Promise((resolve) => setTimeout(resolve, 1000)).then(connection.close);
+      return rig.info() ? connection : { ...connection, close };
+    },
+  });
+  const rig = rigWith(CAMERAS['P2 Pro'](), { wrap });
+  await rig.untilLive();
+  void rig.device.disconnect();
+  await rig.untilLive();
+  expect(rig.usb.violations).toEqual([]);
+});
+
 test('an unplugging that Android never announces is still not reported as a fault', async () => {
   const rig = rigWith(CAMERAS['P2 Pro'](), { wrap: (usb) => ({ ...usb, onEvent: () => () => {} }) });
   await rig.untilLive();

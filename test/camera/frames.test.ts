@@ -125,6 +125,14 @@ describe('field fault: warm-up read as heat', () => {
   });
 });
 
+test('after a change of gain, a camera whose shutter never shows is trusted after a minute', () => {
+  const judge = createFrameJudge();
+  const two = walls(2);
+  judge.release('afterShutter');
+  const statuses = Array.from({ length: 65 * 25 }, (_, at) => judge.statusOf(two[at % 2]));
+  expect(statuses.indexOf('live')).toBeGreaterThan(60 * 25);
+});
+
 test('once warm, a scene full of fine detail stays live', () => {
   expect(statusesOf([...walls(5), noise(200, 1), noise(200, 2)]).slice(-2)).toEqual(['live', 'live']);
 });

@@ -47,6 +47,14 @@ test.each([...LEFT_OVERS, Object.assign({}, ...LEFT_OVERS)])(
   },
 );
 
+test('once a correction has settled, the next connection does not wait again', async () => {
+  const rig = rigWith(createTiny1cCamera(wall(), { leftOver: { transmittance: 116 } }));
+  await rig.untilLive();
+  await rig.device.disconnect();
+  await rig.connect(1000);
+  expect(rig.statuses()).toEqual(['warmingUp', 'live', 'warmingUp', 'live']);
+});
+
 test('a neutral camera is only read, and is live within a second', async () => {
   const commands = new Set();
   const rig = rigWith(cameraWith({}, (command, _address, proceed) => commands.add(command) && proceed()));

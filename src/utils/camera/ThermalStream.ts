@@ -6,7 +6,7 @@ import type { Link } from './Link';
 import { formatUsbId, HIGH_GAIN, type Model } from './models';
 import { neutraliseSettings } from './neutraliseSettings';
 
-export interface StreamListener {
+interface StreamListener {
   onInfo(info: DeviceInfo): void;
   onFrame(frame: Frame): void;
 }
@@ -99,11 +99,12 @@ export function createThermalStream(
   }
 
   return {
-    async run() {
-      listener.onInfo(info);
-      const [ending] = await Promise.all([readFrames(), checkCamera()]);
-      return ending;
-    },
+    run: () =>
+      new Promise((_resolve, reject) => {
+        listener.onInfo(info);
+        readFrames().catch(reject);
+        checkCamera().catch(reject);
+      }),
     noteVisibleFrame({ tsMs }) {
       lastVisibleMs = tsMs;
       if (!info.hasVisibleCamera) learn({ hasVisibleCamera: true });

@@ -2,7 +2,7 @@ import { AppError } from '../ports/AppError';
 import type { CameraSetting, SettingsChannel } from './families/Family';
 import type { Link } from './Link';
 
-export interface SettingsWatcher {
+interface SettingsWatcher {
   /** Settings found wrong since the camera last gave a live frame. It outlives a connection. */
   readonly suspects: Set<CameraSetting>;
   onWrong(): void;
