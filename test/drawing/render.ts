@@ -1,9 +1,12 @@
 import './setup';
 import { readFileSync } from 'node:fs';
 import { Skia } from '@shopify/react-native-skia';
+import { drawThermal } from '../../src/utils/drawing/drawThermal';
 import { offscreenRgba } from '../../src/utils/drawing/offscreen';
 import { createPainter } from '../../src/utils/drawing/Painter';
 import { createFormatter } from '../../src/utils/i18n/Formatter';
+import { orientedSize } from '../../src/utils/imaging/orientation';
+import { createViewport } from '../../src/utils/imaging/viewport';
 
 const font = require.resolve('@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf');
 
@@ -33,3 +36,39 @@ export function render(scene, { width, height }, { format = english, selectedId 
   picture.dispose();
   return imageOf(rgba, { width, height });
 }
+
+/** The thermal picture alone, `zoom` pixels to one of the sensor's. */
+export function renderBare(scene, zoom = 1) {
+  const size = orientedSize(
+    { width: zoom * scene.frame.width, height: zoom * scene.frame.height },
+    scene.look.orientation,
+  );
+  return imageOf(
+    offscreenRgba(size, (canvas) => drawThermal(canvas, scene, createViewport(scene, size))),
+    size,
+  );
+}
+
+/** Every text that reaches Skia during `work`, with its colour and place. */
+export function textsOf(work) {
+  const { prototype } = globalThis.CanvasKit.Canvas;
+  const { drawText } = prototype;
+  const texts = [];
+  prototype.drawText = function (text, x, y, paint, font) {
+    const colour = Array.from(paint.getColor().slice(0, 3), (share) => Math.round(255 * share));
+    const width = font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, glyph) => sum + glyph, 0);
+    texts.push({ text, x, y, width, colour, size: font.getSize(), matrix: [...this.getTotalMatrix()] });
+    drawText.call(this, text, x, y, paint, font);
+  };
+  try {
+    work();
+  } finally {
+    prototype.drawText = drawText;
+  }
+  return texts;
+}
+
+export const rgb = (hex) => [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));
+
+/** The largest difference in any channel. */
+export const distance = (a, b) => Math.max(...a.map((channel, index) => Math.abs(channel - b[index])));

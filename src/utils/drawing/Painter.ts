@@ -10,6 +10,7 @@ import { disposing } from './disposing';
 import { drawColourBar } from './drawColourBar';
 import { drawMarkers } from './drawMarkers';
 import { drawThermal } from './drawThermal';
+import { drawVisible } from './drawVisible';
 import { offscreenJpeg, offscreenRgba } from './offscreen';
 import { createPens } from './Pen';
 
@@ -49,6 +50,7 @@ export function createPainter(typeface: SkTypeface): Painter {
       return;
     }
     drawThermal(canvas, scene, viewport);
+    drawVisible(drawing);
     // Plates go on top: a line through a minus sign would change the number.
     for (const plate of [...drawColourBar(drawing), ...drawMarkers(drawing)]) pen.plate(plate);
   }

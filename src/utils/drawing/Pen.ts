@@ -12,6 +12,7 @@ import type { TextSize } from '../imaging/Look';
 import { MARKER_COLOURS, type MarkerColour } from '../imaging/markerColours';
 import type { Point, Rect } from '../imaging/viewport';
 import type { Size } from '../thermal/Frame';
+import { lazily } from './lazily';
 
 /** One line of text on a plate: an optional mark, an optional up triangle, then a value. */
 export interface Label {
@@ -44,16 +45,6 @@ const EDGE_WIDTH = 1;
 const PLATE_RADIUS = 4;
 /** A plate's measures, as shares of the font size. */
 const PLATE = { padding: 0.3, height: 1.36, baseline: 1.03, triangle: 0.3, wideGap: 1.1, gap: 0.35 };
-
-/** Makes a value when it is first asked for, and keeps it. */
-function lazily<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return (key) => {
-    let value = values.get(key);
-    if (value === undefined) values.set(key, (value = make(key)));
-    return value;
-  };
-}
 
 function paintOf(colour: MarkerColour, strokeWidth?: number): SkPaint {
   const paint = Skia.Paint();
@@ -98,6 +89,11 @@ export function createPens(typeface: SkTypeface): (canvas: SkCanvas, textSize: T
       return mark && value ? PLATE.gap * em : 0;
     }
 
+    function plateSize(label: Label): Size {
+      const text = widthOf((label.mark ?? '') + label.value) + gapOf(label);
+      return { width: text + 2 * PLATE.padding * em, height: PLATE.height * em };
+    }
+
     /** A negative radius points down. */
     function solidTriangle({ x, y }: Point, radius: number, colour: MarkerColour): void {
       canvas.save();
@@ -129,15 +125,15 @@ export function createPens(typeface: SkTypeface): (canvas: SkCanvas, textSize: T
         solidTriangle(centre, up * radius, 'canvas');
         solidTriangle(centre, up * (radius - 3 * EDGE_WIDTH), kind);
       },
-      plateSize: (label) => ({
-        width: widthOf((label.mark ?? '') + label.value) + gapOf(label) + 2 * PLATE.padding * em,
-        height: PLATE.height * em,
-      }),
+      plateSize,
       plate({ label, rect }) {
         const { mark, maximum, value, colour } = label;
-        const baseline = rect.y + PLATE.baseline * em;
-        let x = rect.x + PLATE.padding * em;
+        const baseline = PLATE.baseline * em;
+        const scale = rect.height / (PLATE.height * em);
+        let x = PLATE.padding * em;
         canvas.drawRRect({ rect, rx: PLATE_RADIUS, ry: PLATE_RADIUS }, fill('plate'));
+        canvas.save();
+        canvas.concat([scale, 0, rect.x, 0, scale, rect.y, 0, 0, 1]);
         if (mark) {
           canvas.drawText(mark, x, baseline, fill(colour), font);
           x += widthOf(mark);
@@ -146,6 +142,7 @@ export function createPens(typeface: SkTypeface): (canvas: SkCanvas, textSize: T
         const radius = PLATE.triangle * em;
         if (maximum) solidTriangle({ x: x + gap / 2, y: baseline - radius }, radius, colour);
         if (value) canvas.drawText(value, x + gap, baseline, fill(colour), font);
+        canvas.restore();
       },
     };
   };

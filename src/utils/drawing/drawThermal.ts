@@ -1,28 +1,31 @@
 import {
-  AlphaType,
-  ColorType,
   FilterMode,
   MipmapMode,
   Skia,
   TileMode,
   type SkCanvas,
-  type SkRuntimeEffect,
   type SkShader,
 } from '@shopify/react-native-skia';
 import { OUT_OF_RANGE_STRIPES } from '../imaging/palettes';
 import type { Scene } from '../imaging/Scene';
 import type { Viewport } from '../imaging/viewport';
 import type { RawImage } from '../thermal/Frame';
-import { disposing, made, type Borrow } from './disposing';
+import { compiled } from './compiled';
+import { disposing, type Borrow } from './disposing';
 import { fillWith } from './fillWith';
+import { lazily } from './lazily';
 import { paletteShader } from './paletteShader';
+import { textureOf } from './textureOf';
 import { CURVE_STEPS, THERMAL_SKSL } from './thermalSksl';
 
 /** Along the picture's long edge. */
 const STRIPES = 40;
+/** Twenty times the noise of these sensors. */
+const CERTAIN_EDGE_K = 1;
 
-let effect: SkRuntimeEffect | undefined;
-let stripeColours: number[] | undefined;
+const stripes = lazily((side: 'below' | 'above') =>
+  OUT_OF_RANGE_STRIPES[side].flatMap((colour) => Array.from(Skia.Color(colour))),
+);
 
 /** A texel holds two pixels, so rows of odd length gain one. */
 function evenRows({ raw, width, height }: RawImage): Uint16Array {
@@ -32,12 +35,9 @@ function evenRows({ raw, width, height }: RawImage): Uint16Array {
   return padded;
 }
 
-/** Premultiplied and unfiltered, because only then does Skia leave the bytes alone. */
 function rawPairsOf(image: RawImage, borrow: Borrow): SkShader {
-  const width = Math.ceil(image.width / 2);
-  const info = { width, height: image.height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
-  const data = borrow(Skia.Data.fromBytes(new Uint8Array(evenRows(image).buffer)));
-  const texture = borrow(Skia.Image.MakeImage(info, data, 4 * width));
+  const size = { width: Math.ceil(image.width / 2), height: image.height };
+  const texture = textureOf(new Uint8Array(evenRows(image).buffer), size, borrow);
   return borrow(
     texture.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None),
   );
@@ -50,24 +50,23 @@ function uniformsOf({ frame, span, thermometer }: Scene): number[] {
   );
   const starts = knots.slice(0, -1);
   const rawWidth = knots[CURVE_STEPS] - knots[0];
-  stripeColours ??= [...OUT_OF_RANGE_STRIPES.below, ...OUT_OF_RANGE_STRIPES.above].flatMap((colour) =>
-    Array.from(Skia.Color(colour)),
-  );
   return [
-    [knots[0], 1 / rawWidth],
+    [frame.width - 1, frame.height - 1],
     [thermometer.firstRaw, thermometer.lastRaw],
+    [knots[0], 1 / rawWidth],
     starts.map((raw) => (raw - knots[0]) / rawWidth),
     starts.map((raw, step) => rawWidth / (knots[step + 1] - raw)),
-    stripeColours,
+    (CERTAIN_EDGE_K * frame.calibration.scale) / rawWidth,
     Math.max(frame.width, frame.height) / STRIPES,
-    [frame.width - 1, frame.height - 1],
+    stripes('below'),
+    stripes('above'),
   ].flat();
 }
 
 /** The raw bytes go to the shader as they are: no JavaScript touches a pixel. */
 export function drawThermal(canvas: SkCanvas, scene: Scene, viewport: Viewport): void {
   disposing((borrow) => {
-    effect ??= made(Skia.RuntimeEffect.Make(THERMAL_SKSL));
+    const effect = compiled(THERMAL_SKSL[scene.look.superResolution]);
     const children = [rawPairsOf(scene.frame, borrow), paletteShader(scene.look.palette)];
     const shader = borrow(effect.makeShaderWithChildren(uniformsOf(scene), children));
     fillWith(canvas, shader, scene.frame, viewport.matrix);

@@ -6,7 +6,7 @@ import type { Rect } from './viewport';
 export interface PlateLayout {
   /** Keeps later plates off something that must stay visible. */
   reserve(rect: Rect): void;
-  /** Beside `target`, always inside the view, and over as little else as it can. */
+  /** Beside `target`, over as little else as it can, and inside the view even if it must shrink. */
   place(size: Size, target: Rect): Rect;
 }
 
@@ -43,7 +43,9 @@ function placesBeside({ width, height }: Size, target: Rect): [number, number][]
 export function createPlateLayout(view: Size): PlateLayout {
   const taken: Rect[] = [];
 
-  function place({ width, height }: Size, target: Rect): Rect {
+  function place(size: Size, target: Rect): Rect {
+    const shrink = Math.min(1, (view.width - 2 * GAP) / size.width);
+    const [width, height] = [size.width * shrink, size.height * shrink];
     let best = target;
     let leastCovered = Infinity;
     for (const [left, top] of placesBeside({ width, height }, target)) {
