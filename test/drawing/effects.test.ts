@@ -1,7 +1,9 @@
 import { distance, english, painter, render, renderBare, textsOf } from './render';
 import { encode } from 'jpeg-js';
+import { nudgeAlignment } from '../../src/utils/imaging/alignment/nudgeAlignment';
 import { DISPLAY_EFFECTS, SUPER_RESOLUTIONS } from '../../src/utils/imaging/Look';
-import { sceneOf } from '../imaging/sceneOf';
+import { pictureSize } from '../../src/utils/imaging/viewport';
+import { ORIENTATIONS, sceneOf } from '../imaging/sceneOf';
 import { DEFAULTS, frameOf, rawOf, regionOf } from '../support/frames';
 
 const grey = { palette: 'whiteHot', lockedSpan: { minC: 10, maxC: 30 } };
@@ -62,6 +64,20 @@ describe('fusion', () => {
     const picture = render(sceneOf(wall, { ...grey, visible, effect: 'fusion', alignment }), wall);
     // 128 + 0.925 · (48 − 128) + 10 = 64
     expect(picture.where((colour, _, y) => y === 180 && changed(colour)).map(({ x }) => x)).toEqual([47, 48]);
+  });
+
+  test.each(ORIENTATIONS)('follows a nudge in the direction on the screen (%o)', (orientation) => {
+    const direction = orientation.rotation % 180 === 0 ? { x: 1, y: 0 } : { x: 0, y: 1 };
+    const lookOf = (changes) => sceneOf(wall, { ...grey, visible, orientation, textSize: 'S', ...changes });
+    const size = pictureSize(lookOf(), 256);
+    const plain = render(lookOf(), size);
+    const [before, after] = [alignment, nudgeAlignment(lookOf({ alignment }), direction)].map((tried) =>
+      render(lookOf({ effect: 'fusion', alignment: tried }), size).where(
+        (colour, x, y) => (direction.x ? y : x) === 65 && distance(colour, plain.at(x, y)) > 12,
+      ),
+    );
+    expect(before).toHaveLength(2);
+    expect(after).toEqual(before.map(({ x, y }) => ({ x: x + direction.x, y: y + direction.y })));
   });
 
   test('turns with the picture', () => {

@@ -53,6 +53,11 @@ test('finds shift and scale, whichever side of an edge is the brighter', async (
   );
 });
 
+test.each([0.55, 0.7, 0.86, 1.18])('finds a visible lens at scale %d with nothing stored', async (scale) => {
+  const truth = { dx: 6, dy: -9, scale };
+  expectNear(await align(things(4), { truth }), truth);
+});
+
 test('searches round the stored offsets', async () => {
   const truth = { dx: 38, dy: -9, scale: 0.78 };
   expectNear(await align(things(3), { truth, start: { dx: 30, dy: 0, scale: 0.8 } }), truth);

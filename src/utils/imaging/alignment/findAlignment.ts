@@ -10,7 +10,9 @@ interface Candidate extends Alignment {
 
 /** How far the search goes each way, as a share of the long edge: 20 pixels of 256. */
 const REACH = 0.08;
-const SCALES = [0.95, 1, 1.05];
+const NEAR_SCALES = [0.95, 1, 1.05];
+/** For a camera that was never aligned, whose visible lens may see far more than its thermal one. */
+const FAR_SCALES = Array.from({ length: 19 }, (_, index) => 1.05 ** (index - 14));
 /** Shifts this far apart, as a share of the long edge, are different answers: 5 pixels of 256. */
 const DISTINCT = 0.02;
 const CANDIDATES = 4;
@@ -41,10 +43,15 @@ function peaksOf(candidates: readonly Candidate[], apart: number): Candidate[] {
   return peaks;
 }
 
-function gridAround({ dx, dy, scale }: Alignment, reach: number, step: number): Alignment[] {
+function gridAround(
+  { dx, dy, scale }: Alignment,
+  factors: number[],
+  reach: number,
+  step: number,
+): Alignment[] {
   const each = Math.round(reach / step);
   const shifts = Array.from({ length: 2 * each + 1 }, (_, index) => (index - each) * step);
-  return SCALES.flatMap((factor) =>
+  return factors.flatMap((factor) =>
     shifts.flatMap((x) => shifts.map((y) => ({ dx: dx + x, dy: dy + y, scale: scale * factor }))),
   );
 }
@@ -76,21 +83,15 @@ function* climbed(level: Level, start: Alignment, longEdge: number): Steps<Candi
   return best;
 }
 
-/**
- * Finds the shift and scale near `start` under which the two pictures' edges agree. Null means unsure: a blank
- * wall, a repeating pattern, or pictures of different things. `visible` has pixels the size of the sensor's.
- */
-export function* findAlignment(
-  thermal: RawImage,
-  visible: RgbaImage,
+function* search(
+  levels: Level[],
   start: Alignment,
+  factors: number[],
+  longEdge: number,
 ): Steps<Alignment | null> {
-  const { raw, width, height } = thermal;
-  const longEdge = Math.max(width, height);
-  const levels = yield* levelsOf({ width, height, values: raw }, yield* brightnessOf(visible));
   const [coarsest, finest] = [levels[0], levels[levels.length - 1]];
 
-  const grid = gridAround(start, REACH * longEdge, coarsest.pixel);
+  const grid = gridAround(start, factors, REACH * longEdge, coarsest.pixel);
   let peaks = peaksOf(yield* scored(coarsest, grid), 1.5 * coarsest.pixel);
   for (const level of levels.slice(-2)) {
     const refined: Candidate[] = [];
@@ -106,4 +107,20 @@ export function* findAlignment(
   // Chance moves a correlation r in proportion to 1 − r², so a high one needs less of a lead.
   const neededLead = LEAD * Math.max(0.5, 1 - score ** 2);
   return score - rival.score >= neededLead ? alignment : null;
+}
+
+/**
+ * Finds the shift and scale near `start` under which the two pictures' edges agree. Null means unsure: a blank
+ * wall, a repeating pattern, or pictures of different things. `visible` has pixels the size of the sensor's.
+ */
+export function* findAlignment(
+  thermal: RawImage,
+  visible: RgbaImage,
+  start: Alignment,
+): Steps<Alignment | null> {
+  const { raw, width, height } = thermal;
+  const longEdge = Math.max(width, height);
+  const levels = yield* levelsOf({ width, height, values: raw }, yield* brightnessOf(visible));
+  const near = yield* search(levels, start, NEAR_SCALES, longEdge);
+  return near ?? (yield* search(levels, start, FAR_SCALES, longEdge));
 }
