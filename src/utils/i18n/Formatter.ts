@@ -7,6 +7,7 @@ import { es } from 'date-fns/locale/es';
 import { pl } from 'date-fns/locale/pl';
 import { createInstance, type TFunction } from 'i18next';
 import { asAppError } from '../ports/AppError';
+import { clamp } from '../thermal/clamp';
 import type { Reading } from '../thermal/Reading';
 import { differenceIn, roundTo, shownTemperature, type Unit } from '../thermal/units';
 import { catalogue } from './catalogue';
@@ -35,7 +36,10 @@ export interface Formatter {
   delta(kelvin: number | null): string;
   /** `±2.2`, in the unit's degrees. */
   plusMinus(kelvin: number): string;
+  /** A share from 0 to 1 as a percentage. Only none reads `0.0 %`, and only all `100.0 %`. */
+  share(share: number): string;
   date(date: Date): string;
+  month(date: Date): string;
   time(date: Date): string;
   dateTime(date: Date): string;
   /** `4:05`, or `1:04:05` from an hour on. */
@@ -93,7 +97,9 @@ export function createFormatter(language: Language, unit: Unit): Formatter {
     delta: (kelvin) =>
       (kelvin !== null && roundTo(differenceIn(unit, kelvin), 1) > 0 ? '+' : '') + difference(kelvin),
     plusMinus: (kelvin) => `±${number(differenceIn(unit, kelvin), 1)}`,
+    share: (share) => quantity(Number.isInteger(share) ? share * 100 : clamp(share * 100, 0.1, 99.9), 1, '%'),
     date: (date) => formatDate(date, 'PP', { locale }),
+    month: (date) => formatDate(date, 'LLLL yyyy', { locale }),
     time: (date) => formatDate(date, 'p', { locale }),
     dateTime: (date) => formatDate(date, 'PP, p', { locale }),
     error: (error) => {

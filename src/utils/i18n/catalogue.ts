@@ -4,6 +4,8 @@ import * as album from './catalogues/album';
 import * as camera from './catalogues/camera';
 import * as common from './catalogues/common';
 import * as guide from './catalogues/guide';
+import * as instrument from './catalogues/instrument';
+import * as live from './catalogues/live';
 import * as materials from './catalogues/materials';
 import * as picture from './catalogues/picture';
 import * as recording from './catalogues/recording';
@@ -11,7 +13,19 @@ import * as reports from './catalogues/reports';
 import * as settings from './catalogues/settings';
 import type { Language } from './languages';
 
-const AREAS = { album, camera, common, guide, materials, picture, recording, reports, settings };
+const AREAS = {
+  album,
+  camera,
+  common,
+  guide,
+  instrument,
+  live,
+  materials,
+  picture,
+  recording,
+  reports,
+  settings,
+};
 
 type English = { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['en'] };
 

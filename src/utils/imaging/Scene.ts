@@ -1,7 +1,7 @@
 import type { Frame, VisibleFrame } from '../thermal/Frame';
 import { measure, type Measurement, type Span } from '../thermal/measure';
 import type { Setup } from '../thermal/Setup';
-import { createThermometer, type Thermometer } from '../thermal/Thermometer';
+import { reuseOrCreateThermometer, type Thermometer } from '../thermal/Thermometer';
 import type { Look } from './Look';
 import { automaticSpan, easedSpan } from './span';
 
@@ -20,22 +20,16 @@ export interface Scene extends SceneInput {
   readonly span: Span;
 }
 
-function sameFields<Fields extends object>(a: Fields, b: Fields): boolean {
-  return a === b || (Object.keys(a) as (keyof Fields)[]).every((key) => a[key] === b[key]);
-}
-
 /** Measures a frame. Given the scene before it, it reuses that thermometer and keeps the span steady. */
 export function composeScene({ frame, visible, setup, look }: SceneInput, previous?: Scene | null): Scene {
-  const continues =
-    previous &&
-    sameFields(previous.frame.calibration, frame.calibration) &&
-    sameFields(previous.setup.conditions, setup.conditions);
-  const thermometer = continues
-    ? previous.thermometer
-    : createThermometer(frame.calibration, setup.conditions);
+  const thermometer = reuseOrCreateThermometer(frame.calibration, setup.conditions, previous?.thermometer);
   const measurement = measure(frame, thermometer, setup.regions);
 
   let span = look.lockedSpan ?? automaticSpan(measurement.bulk ?? frame.calibration);
+  const continues =
+    previous?.thermometer === thermometer &&
+    previous.measurement.bulk &&
+    previous.frame.status !== 'warmingUp';
   if (continues && !look.lockedSpan && !previous.look.lockedSpan) {
     span = easedSpan(previous.span, span, frame.tsMs - previous.frame.tsMs);
   }

@@ -20,3 +20,12 @@ export function easedSpan(current: Span, target: Span, elapsedMs: number): Span 
   const share = 1 - Math.exp(-Math.abs(elapsedMs) / SETTLING_MS);
   return { minC: current.minC + share * toMin, maxC: current.maxC + share * toMax };
 }
+
+/** Sets `span[end]` to `celsius`. Moves the opposite limit too if the span would otherwise be empty. */
+export function setSpanLimit(span: Span, end: keyof Span, celsius: number): Span {
+  const moved = { ...span, [end]: celsius };
+  if (moved.maxC - moved.minC > 0.05) return moved;
+  return end === 'minC'
+    ? { minC: celsius, maxC: celsius + NARROWEST_K }
+    : { minC: celsius - NARROWEST_K, maxC: celsius };
+}

@@ -10,6 +10,8 @@ export interface Phone {
   /** From a cryptographic source. */
   randomBytes(count: number): Uint8Array;
   onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
+  /** Replaces the default Back behaviour until unsubscribed. Only the most recent `listener` is called. */
+  interceptBackButton(listener: () => void): Unsubscribe;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;
   vibrate(): void;

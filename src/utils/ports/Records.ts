@@ -1,6 +1,5 @@
 /** Small texts by key. The phone can lose all of them at once. Failures are `storage/…` errors. */
 export interface Records {
-  get(key: string): Promise<string | null>;
   /** Every record whose key starts with `prefix`, by its whole key. */
   getAll(prefix: string): Promise<Map<string, string>>;
   set(key: string, value: string): Promise<void>;

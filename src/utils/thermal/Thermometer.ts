@@ -91,3 +91,20 @@ export function createThermometer(calibration: Calibration, conditions: Conditio
   };
   return thermometer;
 }
+
+function haveEqualFields<Fields extends object>(a: Fields, b: Fields): boolean {
+  return a === b || (Object.keys(a) as (keyof Fields)[]).every((key) => a[key] === b[key]);
+}
+
+/** Returns `previous`, with its filled table, if `calibration` and `conditions` are unchanged. */
+export function reuseOrCreateThermometer(
+  calibration: Calibration,
+  conditions: Conditions,
+  previous?: Thermometer,
+): Thermometer {
+  const isReusable =
+    previous &&
+    haveEqualFields(previous.calibration, calibration) &&
+    haveEqualFields(previous.conditions, conditions);
+  return isReusable ? previous : createThermometer(calibration, conditions);
+}

@@ -1,1 +1,2 @@
-export type RecordingErrorCode = 'video/encode-failed';
+export type RecordingErrorCode =
+  'recording/not-live' | 'recording/no-space' | 'video/encode-failed' | 'video/play-failed';

@@ -1,0 +1,4 @@
+export { de } from './de';
+export { en } from './en';
+export { es } from './es';
+export { pl } from './pl';

@@ -1,0 +1,130 @@
+import { CAPTURE_FORMAT, type Capture, type CaptureEdits, type CaptureHeader } from '../formats/Capture';
+import { decodeCurves } from '../formats/sampleFile';
+import type { Scene } from '../imaging/Scene';
+import { asAppError } from '../ports/AppError';
+import type { Services } from '../ports/Services';
+import type { Curve } from '../thermal/Curve';
+import { CAPTURES_DIRECTORY, DATA_FILES, getDataPath, getPreviewPath } from './capturePaths';
+import { openCaptureReader, type CaptureReader } from './CaptureReader';
+import { createCaptureWriter, type CaptureWriter } from './CaptureWriter';
+import { readFirstScene } from './readFirstScene';
+import { createMirroredRecords, type UnreadableRecord } from './MirroredRecords';
+import { readOptionalFile } from './readOptionalFile';
+
+/** Writes data files before the record, so every listed capture is complete. */
+export interface CaptureRepository {
+  /** Also recovers directories that have a complete frame but no record. */
+  load(): Promise<{ captures: Capture[]; recoveredCount: number; unreadable: UnreadableRecord[] }>;
+  /** Close the writer, then call `finishCapture` to create the record. */
+  beginCapture(header: CaptureHeader): { id: string; writer: CaptureWriter };
+  finishCapture(id: string): Promise<Capture>;
+  editCapture(capture: Capture, edits: Partial<CaptureEdits>): Promise<Capture>;
+  /** The copy gets byte-identical duplicates of the data files. */
+  copyPhoto(photo: Capture, edits: CaptureEdits): Promise<Capture>;
+  remove(id: string): Promise<void>;
+  openReader(capture: Capture): Promise<CaptureReader>;
+  /** Measures the first frame with the record's settings. */
+  readScene(capture: Capture): Promise<Scene>;
+  readCurves(capture: Capture): Promise<Curve[]>;
+  getPreviewUri(capture: Capture): Promise<string>;
+}
+
+interface Dependencies extends Pick<Services, 'files' | 'records'> {
+  readonly newId: () => string;
+  readonly drawPreview: (readScene: Scene) => Uint8Array;
+  readonly onRemove?: (id: string) => Promise<void>;
+}
+
+export function createCaptureRepository(dependencies: Dependencies): CaptureRepository {
+  const { files, records, newId, drawPreview, onRemove } = dependencies;
+  const captureRecords = createMirroredRecords({
+    files,
+    records,
+    name: CAPTURES_DIRECTORY,
+    format: CAPTURE_FORMAT,
+    onRemove,
+  });
+  /** Captures started by this process. `load` must not recover them while they are being written. */
+  const activeIds = new Set<string>();
+  const openReader = ({ id }: Pick<Capture, 'id'>): Promise<CaptureReader> => openCaptureReader(files, id);
+
+  async function commitCapture(capture: Capture, reader: CaptureReader): Promise<Capture> {
+    await files.write(getPreviewPath(capture), drawPreview(await readFirstScene(capture, reader)));
+    await captureRecords.save(capture);
+    return capture;
+  }
+
+  /** Builds the record from the raw file. Used for photos, recordings and crash recovery. */
+  async function finishCapture(id: string): Promise<Capture> {
+    const reader = await openReader({ id });
+    return commitCapture(
+      { ...reader.header, id, revision: 1, durationMs: reader.durationMs, note: '', tags: [] },
+      reader,
+    );
+  }
+
+  return {
+    finishCapture,
+    openReader,
+    remove: captureRecords.remove,
+
+    async load() {
+      const { values, unreadable, orphanIds } = await captureRecords.load();
+      const recovered: Capture[] = [];
+      for (const id of orphanIds.filter((orphanId) => !activeIds.has(orphanId))) {
+        try {
+          recovered.push(await finishCapture(id));
+        } catch (error) {
+          const { code } = asAppError(error);
+          const report = (): unknown =>
+            unreadable.push({ id, problem: code === 'capture/newer' ? 'newer' : 'damaged' });
+          if (code === 'capture/empty') await files.remove(`${CAPTURES_DIRECTORY}/${id}`).catch(report);
+          else report();
+        }
+      }
+      return { captures: [...values, ...recovered], recoveredCount: recovered.length, unreadable };
+    },
+
+    beginCapture(header) {
+      const id = newId();
+      activeIds.add(id);
+      return { id, writer: createCaptureWriter(files, id, header) };
+    },
+
+    async editCapture(capture, edits) {
+      const edited = await commitCapture(
+        { ...capture, ...edits, revision: capture.revision + 1 },
+        await openReader(capture),
+      );
+      // The edit is committed. If removal fails, the old preview is deleted with its capture.
+      await files.remove(getPreviewPath(capture)).catch(() => {});
+      return edited;
+    },
+
+    async copyPhoto(photo, edits) {
+      const id = newId();
+      // Write `frames` last, because recovery accepts any directory with a complete frame.
+      for (const file of [...DATA_FILES].reverse()) {
+        const bytes = await readOptionalFile(files, getDataPath(photo.id, file));
+        if (bytes.length > 0) await files.write(getDataPath(id, file), bytes);
+      }
+      return commitCapture({ ...photo, ...edits, id, revision: 1 }, await openReader({ id }));
+    },
+
+    readScene: async (capture) => readFirstScene(capture, await openReader(capture)),
+
+    async readCurves({ id, setup, durationMs }) {
+      const readCurves = decodeCurves(
+        await readOptionalFile(files, getDataPath(id, 'samples')),
+        setup.regions,
+      );
+      // After a crash, samples can extend past the last complete frame or end in zero-filled rows.
+      return readCurves.map(({ region, samples }) => ({
+        region,
+        samples: samples.filter(({ second }, index) => second >= index && second * 1000 <= durationMs),
+      }));
+    },
+
+    getPreviewUri: (capture) => files.uri(getPreviewPath(capture)),
+  };
+}
