@@ -1,0 +1,48 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import type { Instrument } from '../../store/instrument';
+import { Screen } from '../ui/Screen';
+import { ConditionsBar } from './ConditionsBar';
+import { Readouts } from './Readouts';
+import { RegionBar } from './RegionBar';
+import { InstrumentSheet } from './sheets/InstrumentSheet';
+import type { SheetRoute } from './sheets/SheetProps';
+import { ThermalPicture } from './ThermalPicture';
+import { Toolbar } from './Toolbar';
+
+interface Props extends ComponentProps<typeof Screen> {
+  instrument: Instrument;
+  pictureOverlay?: ReactNode;
+}
+
+/** The layout shared by Live View and the Editor. `children` render below the toolbar. */
+export function InstrumentScreen({
+  instrument,
+  pictureOverlay,
+  overlay,
+  children,
+  ...screen
+}: Props): ReactNode {
+  const [sheets, setSheets] = useState<readonly SheetRoute[]>([]);
+  const open = (route: SheetRoute): void => setSheets((stack) => [route, ...stack]);
+  const sheet = sheets.length > 0 && (
+    <InstrumentSheet
+      route={sheets[0]}
+      instrument={instrument}
+      openSheet={open}
+      onClose={() => setSheets(sheets.slice(1))}
+      closeAll={() => setSheets([])}
+    />
+  );
+  return (
+    <Screen {...screen} overlay={sheet || overlay}>
+      <Readouts instrument={instrument} onPress={(readout) => open({ name: 'reading', readout })} />
+      <ThermalPicture editable instrument={instrument}>
+        {pictureOverlay}
+        <RegionBar instrument={instrument} onOpen={(regionId) => open({ name: 'region', regionId })} />
+      </ThermalPicture>
+      <ConditionsBar instrument={instrument} onPress={() => open({ name: 'conditions' })} />
+      <Toolbar instrument={instrument} openSheet={open} />
+      {children}
+    </Screen>
+  );
+}

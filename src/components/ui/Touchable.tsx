@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A Pressable with a default role and opacity feedback for the pressed and disabled states. */
+export function Touchable({ style, disabled, role = 'button', ...rest }: Props): ReactNode {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, { opacity: disabled ? 0.4 : pressed ? 0.6 : 1 }]}
+      {...rest}
+    />
+  );
+}

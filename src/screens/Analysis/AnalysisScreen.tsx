@@ -1,0 +1,80 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import ListVideo from 'lucide-react-native/icons/list-video';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { AnalysisLayout } from '../../components/analysis/AnalysisLayout';
+import { Curves } from '../../components/analysis/Curves';
+import { RecordingBadge } from '../../components/instrument/RecordingBadge';
+import { StreamStatus } from '../../components/instrument/StreamStatus';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLiveInstrument } from '../../hooks/useLiveInstrument';
+import { useStores } from '../../hooks/useStores';
+import { formatTimestamp } from '../../utils/formats/createCaptureHeader';
+import { RecordingsSheet } from './RecordingsSheet';
+
+export function AnalysisScreen(): ReactNode {
+  const { connection, exporter, liveCurves, recording } = useStores();
+  const { t } = useFormatter();
+  const instrument = useLiveInstrument();
+  const { curves, second, startedAt } = useStore(liveCurves);
+  const running = useStore(recording, (state) => state.running !== null);
+  const [listOpen, setListOpen] = useState(false);
+
+  function exportCurves(): void {
+    const { device } = connection.getState();
+    const { setup } = instrument.getState();
+    if (device && startedAt)
+      void exporter.shareCurves({ createdAt: formatTimestamp(startedAt), device, setup }, curves);
+  }
+
+  return (
+    <AnalysisLayout
+      instrument={instrument}
+      title={t('recording.analysis')}
+      actions={
+        <IconButton icon={ListVideo} label={t('recording.recordings')} onPress={() => setListOpen(true)} />
+      }
+      pictureOverlay={
+        <>
+          <StreamStatus />
+          <RecordingBadge />
+        </>
+      }
+      footer={
+        <>
+          <Button
+            fill
+            icon={FileSpreadsheet}
+            label={t('album.share.excel')}
+            disabled={curves.every(({ samples }) => samples.length === 0)}
+            onPress={exportCurves}
+          />
+          {running ? (
+            <Button
+              fill
+              kind="danger"
+              icon={CircleStop}
+              label={t('recording.stop')}
+              onPress={recording.stop}
+            />
+          ) : (
+            <Button
+              fill
+              kind="primary"
+              icon={CircleDot}
+              label={t('recording.startLog')}
+              onPress={() => recording.start('log')}
+            />
+          )}
+        </>
+      }
+      overlay={listOpen && <RecordingsSheet onClose={() => setListOpen(false)} />}
+    >
+      <Curves curves={curves} lastSecond={second} />
+    </AnalysisLayout>
+  );
+}
