@@ -28,9 +28,11 @@ cmake --build "$out"
 alignments=$(readelf -lW "$out/libkelvmark_usb.so" | awk '$1 == "LOAD" { print $NF }' | sort -u)
 [ "$alignments" = 0x4000 ] || { echo "Segments are aligned to $alignments, not 16 KB." >&2; exit 1; }
 
-echo "== FrameStream.kt on the JVM"
-kotlinc -Werror -include-runtime -d "$out/test.jar" $main/java/app/kelvmark/usb/FrameStream.kt test/native/*.kt
-timeout 120 java -Xcheck:jni -Djava.library.path="$out" -jar "$out/test.jar"
+echo "== FrameStream.kt and YuvPlane.kt on the JVM"
+kotlinc -Werror -include-runtime -d "$out/test.jar" $main/java/app/kelvmark/usb/FrameStream.kt \
+  modules/kelvmark-video/android/src/main/java/app/kelvmark/video/YuvPlane.kt test/native/*.kt
+timeout 120 java -Xcheck:jni -Djava.library.path="$out" -cp "$out/test.jar" app.kelvmark.usb.FrameStreamTestKt
+java -cp "$out/test.jar" app.kelvmark.video.YuvPlaneTestKt
 
 echo "== Kotlin lint"
 ktlint --relative 'modules/**/src/**/*.kt' 'test/native/*.kt'
