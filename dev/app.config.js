@@ -1,0 +1,9 @@
+const { version } = require('../package.json');
+
+module.exports = {
+  name: 'Kelvmark',
+  slug: 'kelvmark',
+  version,
+  platforms: ['web'],
+  web: { favicon: '../assets/favicon.png' },
+};
