@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { getRandomValues, randomUUID } from 'expo-crypto';
@@ -31,10 +32,22 @@ export const expoPhone: Phone = {
     return () => subscription.remove();
   },
 
+  // expo-keep-awake cannot deactivate a tag after the activity is destroyed, and a leftover tag turns every
+  // later activation into a no-op. The tag is therefore active only in the foreground.
   keepAwake() {
     const tag = randomUUID();
-    const activation = activateKeepAwakeAsync(tag).catch(ignoreError);
-    return () => void activation.then(() => deactivateKeepAwake(tag)).catch(ignoreError);
+    const queue = new Mutex();
+    function setTagActive(active: boolean): void {
+      queue
+        .runExclusive(() => (active ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag)))
+        .catch(ignoreError);
+    }
+    setTagActive(true);
+    const unsubscribe = expoPhone.onForegroundChange(setTagActive);
+    return () => {
+      unsubscribe();
+      setTagActive(false);
+    };
   },
 
   vibrate: () => void impactAsync().catch(ignoreError),
