@@ -76,10 +76,12 @@ export function createCaptureRepository(dependencies: Dependencies): CaptureRepo
           recovered.push(await finishCapture(id));
         } catch (error) {
           const { code } = asAppError(error);
-          const report = (): unknown =>
-            unreadable.push({ id, problem: code === 'capture/newer' ? 'newer' : 'damaged' });
-          if (code === 'capture/empty') await files.remove(`${CAPTURES_DIRECTORY}/${id}`).catch(report);
-          else report();
+          const record: UnreadableRecord = { id, problem: code === 'capture/newer' ? 'newer' : 'damaged' };
+          if (code === 'capture/empty') {
+            await files.remove(`${CAPTURES_DIRECTORY}/${id}`).catch(() => unreadable.push(record));
+          } else {
+            unreadable.push(record);
+          }
         }
       }
       return { captures: [...values, ...recovered], recoveredCount: recovered.length, unreadable };
@@ -101,14 +103,16 @@ export function createCaptureRepository(dependencies: Dependencies): CaptureRepo
       return edited;
     },
 
-    async copyPhoto(photo, edits) {
+    copyPhoto(photo, edits) {
       const id = newId();
-      // Write `frames` last, because recovery accepts any directory with a complete frame.
-      for (const file of [...DATA_FILES].reverse()) {
-        const bytes = await readOptionalFile(files, getDataPath(photo.id, file));
-        if (bytes.length > 0) await files.write(getDataPath(id, file), bytes);
-      }
-      return commitCapture({ ...photo, ...edits, id, revision: 1 }, await openReader({ id }));
+      // Recovery would rebuild an interrupted copy from the raw header, without `edits`.
+      return captureRecords.createAtomically(id, async () => {
+        for (const file of DATA_FILES) {
+          const bytes = await readOptionalFile(files, getDataPath(photo.id, file));
+          if (bytes.length > 0) await files.write(getDataPath(id, file), bytes);
+        }
+        return commitCapture({ ...photo, ...edits, id, revision: 1 }, await openReader({ id }));
+      });
     },
 
     readScene: async (capture) => readFirstScene(capture, await openReader(capture)),

@@ -31,6 +31,8 @@ export interface MirroredRecords<Value> {
   load(): Promise<LoadResult<Value>>;
   /** Write the directory's other files first. */
   save(value: Value): Promise<void>;
+  /** Runs `create` under a tombstone, so the next `load` removes directory `id` unless `create` completed. */
+  createAtomically(id: string, create: () => Promise<Value>): Promise<Value>;
   /** Removes the record and its directory. The removal is committed once its tombstone is written. */
   remove(id: string): Promise<void>;
 }
@@ -52,6 +54,7 @@ export function createMirroredRecords<Value extends { id: string }>(
   const getKey = (id: string): string => `${name}/${id}`;
   const getRecordPath = (id: string): string => `${getKey(id)}/record.json`;
   const getTemporaryPath = (id: string): string => `${getKey(id)}/record.new`;
+  const getTombstonePath = (id: string): string => `${tombstoneDirectory}/${id}`;
   const writeMutex = new Mutex();
   /** Ignores errors of steps that the next `load` retries, so the app still starts on a full disk. */
   const deferToNextLoad = (): void => {};
@@ -61,7 +64,7 @@ export function createMirroredRecords<Value extends { id: string }>(
     await files.remove(getKey(id));
     await onRemove?.(id);
     await records.remove(getKey(id));
-    await files.remove(`${tombstoneDirectory}/${id}`);
+    await files.remove(getTombstonePath(id));
   }
 
   async function readRecordFile(path: string): Promise<ParsedRecord<Value> | null> {
@@ -113,9 +116,16 @@ export function createMirroredRecords<Value extends { id: string }>(
         await records.set(getKey(value.id), text);
       }),
 
+    async createAtomically(id, create) {
+      await files.write(getTombstonePath(id), new Uint8Array());
+      const value = await create();
+      await files.remove(getTombstonePath(id));
+      return value;
+    },
+
     remove: (id) =>
       writeMutex.runExclusive(async () => {
-        await files.write(`${tombstoneDirectory}/${id}`, new Uint8Array());
+        await files.write(getTombstonePath(id), new Uint8Array());
         await completeRemoval(id).catch(deferToNextLoad);
       }),
   };

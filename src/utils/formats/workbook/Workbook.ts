@@ -19,6 +19,11 @@ export function createTemperatureCellBuilder({ t, unit }: Formatter): (celsius: 
     celsius === null ? outOfRange : { t: 'n', v: shownTemperature(unit, celsius), z: '0.0' };
 }
 
+/** XLSX readers decode `_x0041_` as `A`, and SheetJS does not escape that pattern. */
+function escapeCell(cell: Cell): Cell {
+  return typeof cell === 'string' ? cell.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') : cell;
+}
+
 function sanitizeSheetName(name: string): string {
   return name
     .replace(/[\\/?*[\]:'\p{Cc}]/gu, '_')
@@ -30,7 +35,7 @@ function sanitizeSheetName(name: string): string {
 export function encodeWorkbook(sheets: readonly Sheet[]): Uint8Array {
   const book = utils.book_new();
   for (const { name, rows, columnWidths } of sheets) {
-    const sheet = utils.aoa_to_sheet(rows);
+    const sheet = utils.aoa_to_sheet(rows.map((row) => row.map(escapeCell)));
     sheet['!cols'] = columnWidths?.map((wch) => ({ wch }));
     utils.book_append_sheet(book, sheet, sanitizeSheetName(name));
   }
