@@ -3,7 +3,7 @@ import { IBMPlexSans_500Medium } from '@expo-google-fonts/ibm-plex-sans/500Mediu
 import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
 import { loadData, Skia } from '@shopify/react-native-skia';
 import { loadAsync } from 'expo-font';
-import { useCallback, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { fonts } from './src/components/theme/tokens';
 import { AppFrame } from './src/components/ui/AppFrame';
 import { Notices } from './src/components/ui/Notices';
@@ -16,7 +16,12 @@ import { createStores, type Stores } from './src/store/createStores';
 import { createPainter, type Painter } from './src/utils/drawing/Painter';
 import type { Services } from './src/utils/ports/Services';
 
-async function initializeApp(services: Services): Promise<{ painter: Painter; stores: Stores }> {
+interface AppContext {
+  readonly painter: Painter;
+  readonly stores: Stores;
+}
+
+async function initializeApp(services: Services): Promise<AppContext> {
   const [typeface] = await Promise.all([
     loadData(IBMPlexSans_600SemiBold, (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data)),
     loadAsync({
@@ -30,17 +35,31 @@ async function initializeApp(services: Services): Promise<{ painter: Painter; st
   return { painter, stores: await createStores(services, painter) };
 }
 
-export function App({ services }: { services: Services }): ReactNode {
-  const app = useAsyncValue(useCallback(() => initializeApp(services), [services]));
-  if (app.status !== 'ready') return <StartupScreen state={app} languages={services.phone.languages()} />;
-  return (
-    <StoresContext value={app.value.stores}>
-      <PainterContext value={app.value.painter}>
-        <AppFrame>
-          <Navigator />
-          <Notices />
-        </AppFrame>
-      </PainterContext>
-    </StoresContext>
-  );
+/** Returns the root component for `services`. */
+export function createApp(services: Services): ComponentType {
+  let initialization: Promise<AppContext> | null = null;
+
+  /** Android remounts the root when it recreates the activity, and the stores must survive that. */
+  function initializeOnce(): Promise<AppContext> {
+    initialization ??= initializeApp(services).catch((error: unknown) => {
+      initialization = null;
+      throw error;
+    });
+    return initialization;
+  }
+
+  return function App(): ReactNode {
+    const app = useAsyncValue(initializeOnce);
+    if (app.status !== 'ready') return <StartupScreen state={app} languages={services.phone.languages()} />;
+    return (
+      <StoresContext value={app.value.stores}>
+        <PainterContext value={app.value.painter}>
+          <AppFrame>
+            <Navigator />
+            <Notices />
+          </AppFrame>
+        </PainterContext>
+      </StoresContext>
+    );
+  };
 }

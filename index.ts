@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-import { App } from './App';
+import { createApp } from './App';
 import { asyncStorageRecords } from './src/utils/adapters/asyncStorageRecords';
 import { createAndroidUsb } from './src/utils/adapters/createAndroidUsb';
 import { expoFiles } from './src/utils/adapters/expoFiles';
@@ -29,4 +28,4 @@ const services: Services = {
   reportService: createHttpReportService(process.env.EXPO_PUBLIC_REPORT_SERVER_URL),
 };
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(createApp(services));

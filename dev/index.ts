@@ -1,6 +1,5 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 import { asyncStorageRecords } from '../src/utils/adapters/asyncStorageRecords';
 import { expoNetwork } from '../src/utils/adapters/expoNetwork';
 import { expoSha256 } from '../src/utils/adapters/expoSha256';
@@ -34,6 +33,6 @@ const services: Services = {
 
 // Skia's modules read the CanvasKit global at import time, so import the app after it has loaded.
 void LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(async () => {
-  const { App } = await import('../App');
-  registerRootComponent(() => createElement(App, { services }));
+  const { createApp } = await import('../App');
+  registerRootComponent(createApp(services));
 });

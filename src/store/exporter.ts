@@ -15,6 +15,7 @@ import { reportProgress, type Progress } from '../utils/ports/Progress';
 import type { Services } from '../utils/ports/Services';
 import { CAPTURES_DIRECTORY } from '../utils/storage/capturePaths';
 import type { Curve } from '../utils/thermal/Curve';
+import type { Size } from '../utils/thermal/Frame';
 import type { AlbumStore } from './album';
 import type { NoticesStore } from './notices';
 import type { SettingsStore } from './settings';
@@ -78,11 +79,9 @@ export function createExporter(
     return encoderMutex.runExclusive(async () => {
       if ((await files.size(path)) === null) {
         const reader = await album.openReader(video);
-        await writeMp4(
-          { ...services, video, reader, drawScene: (scene, size) => pictures.rgba(scene, format, size) },
-          path,
-          progress,
-        );
+        const drawScene = (scene: Scene, size: Size): Uint8Array => pictures.rgba(scene, format, size);
+        const releaseWakeLock = phone.keepAwake();
+        await writeMp4({ ...services, video, reader, drawScene }, path, progress).finally(releaseWakeLock);
       }
       return path;
     });

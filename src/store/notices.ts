@@ -30,7 +30,7 @@ interface NoticesState {
 }
 
 interface NoticesActions {
-  showSuccess(formatMessage: FormatMessage): void;
+  showInfo(formatMessage: FormatMessage): void;
   showWarning(formatMessage: FormatMessage): void;
   showError(error: unknown): void;
   dismissToast(): void;
@@ -57,7 +57,7 @@ export function createNoticesStore(): NoticesStore {
   return {
     ...store,
     showError,
-    showSuccess: (formatMessage) => store.setState({ toast: { formatMessage, tone: 'accent' } }),
+    showInfo: (formatMessage) => store.setState({ toast: { formatMessage, tone: 'accent' } }),
     showWarning: (formatMessage) => store.setState({ toast: { formatMessage, tone: 'warn' } }),
     dismissToast: () => store.setState({ toast: null }),
 

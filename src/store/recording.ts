@@ -96,6 +96,7 @@ export function createRecordingStore(
     releaseWakeLock();
     instrument.setLocked(false);
     store.setState({ running: null });
+    notices.showInfo(({ t }) => t('album.editor.saving'));
     await writer.close();
     const reason = writer.getWriteError() ? 'writeError' : interruption;
     try {
@@ -104,7 +105,7 @@ export function createRecordingStore(
         t(`recording.saved.${kind}`, { duration: duration(durationMs) });
       if (reason)
         notices.showWarning((format) => `${format.t(`recording.stopped.${reason}`)} ${saved(format)}`);
-      else notices.showSuccess(saved);
+      else notices.showInfo(saved);
     } catch (error) {
       notices.showWarning(
         (format) => `${format.error(writer.getWriteError() ?? error)} ${format.t('recording.recoverLater')}`,

@@ -9,5 +9,5 @@ export async function takePhoto({ album, connection, live, notices, phone }: Sto
   phone.vibrate();
   await album
     .savePhoto(scene, device, phone.now())
-    .then(() => notices.showSuccess(({ t }) => t('album.photoSaved')), notices.showError);
+    .then(() => notices.showInfo(({ t }) => t('album.photoSaved')), notices.showError);
 }

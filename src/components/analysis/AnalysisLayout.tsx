@@ -1,4 +1,5 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Instrument } from '../../store/instrument';
 import { Readouts, type ReadoutName } from '../instrument/Readouts';
 import { ReadingSheet } from '../instrument/sheets/ReadingSheet';
@@ -30,9 +31,13 @@ export function AnalysisLayout({
         )
       }
     >
-      <Readouts instrument={instrument} onPress={setReadout} />
-      <ThermalPicture instrument={instrument}>{pictureOverlay}</ThermalPicture>
+      <View style={styles.imageRow}>
+        <ThermalPicture instrument={instrument}>{pictureOverlay}</ThermalPicture>
+        <Readouts vertical instrument={instrument} onPress={setReadout} />
+      </View>
       {children}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ imageRow: { flex: 1, flexDirection: 'row' } });

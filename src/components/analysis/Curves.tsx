@@ -41,7 +41,7 @@ export function Curves({ curves, lastSecond, cursorSecond }: Props): ReactNode {
     return {
       xRange: [minSecond, maxSecond] as const,
       xTicks: range(Math.ceil(minSecond / step) * step, maxSecond + 1, step),
-      xLabel: (second: number) => duration(second * 1000),
+      formatXTick: (second: number) => duration(second * 1000),
       lines: LINES.map(({ name, field, colour }) => ({
         name: t(`instrument.${name}`),
         colour,

@@ -27,6 +27,7 @@ export function EffectControls({
   return (
     <View style={layout.stack}>
       <RadioGroup
+        singleRow
         label={t('picture.effect.title')}
         options={DISPLAY_EFFECTS}
         getLabel={(effect) => t(`picture.effect.${effect}`)}

@@ -36,7 +36,8 @@ export function InstrumentScreen({
   return (
     <Screen {...screen} overlay={sheet || overlay}>
       <Readouts instrument={instrument} onPress={(readout) => open({ name: 'reading', readout })} />
-      <ThermalPicture editable instrument={instrument}>
+      {/* On Android, Gesture Handler passes touches through a sheet's transparent backdrop. */}
+      <ThermalPicture editable={!sheet && !overlay} instrument={instrument}>
         {pictureOverlay}
         <RegionBar instrument={instrument} onOpen={(regionId) => open({ name: 'region', regionId })} />
       </ThermalPicture>

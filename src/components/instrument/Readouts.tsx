@@ -23,9 +23,14 @@ export function getReading(name: ReadoutName, { measurement }: Scene): Reading {
   return (name === 'centre' ? measurement.centre : measurement.frame[name]).reading;
 }
 
-function ReadoutValue({ name, reading }: { name: ReadoutName; reading: Reading | null }): ReactNode {
+interface ReadoutValueProps {
+  name: ReadoutName;
+  reading: Reading | null;
+  variant: 'reading' | 'title';
+}
+
+function ReadoutValue({ name, reading, variant }: ReadoutValueProps): ReactNode {
   const format = useFormatter();
-  const variant = name === 'centre' ? 'reading' : 'title';
   const testID = `reading-${name}`;
   if (!reading)
     return (
@@ -51,19 +56,25 @@ function ReadoutValue({ name, reading }: { name: ReadoutName; reading: Reading |
 interface Props {
   instrument: Instrument;
   onPress: (name: ReadoutName) => void;
+  /** Stacks the readouts in a narrow column. */
+  vertical?: boolean;
 }
 
-export function Readouts({ instrument, onPress }: Props): ReactNode {
+export function Readouts({ instrument, onPress, vertical }: Props): ReactNode {
   const { t, plusMinus } = useFormatter();
   const scene = useLiveScene(instrument);
   const uncertainty = scene && uncertaintyOf(getReading('centre', scene), scene.setup.conditions);
   return (
-    <View style={styles.readouts}>
+    <View style={vertical ? styles.column : styles.row}>
       {READOUTS.map((name) => (
         <Touchable
           key={name}
           onPress={() => onPress(name)}
-          style={[styles.readout, name === 'centre' && styles.centre]}
+          style={
+            vertical
+              ? [layout.centred, styles.columnItem]
+              : [styles.readout, name === 'centre' && styles.centre]
+          }
         >
           <View style={styles.label}>
             {name !== 'centre' && <Triangle end={name} />}
@@ -78,8 +89,12 @@ export function Readouts({ instrument, onPress }: Props): ReactNode {
               </Text>
             )}
           </View>
-          <View style={[layout.centred, styles.value]}>
-            <ReadoutValue name={name} reading={scene && getReading(name, scene)} />
+          <View style={[layout.centred, !vertical && styles.value]}>
+            <ReadoutValue
+              name={name}
+              variant={name === 'centre' && !vertical ? 'reading' : 'title'}
+              reading={scene && getReading(name, scene)}
+            />
           </View>
         </Touchable>
       ))}
@@ -88,7 +103,9 @@ export function Readouts({ instrument, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  readouts: { flexDirection: 'row', minHeight: size.readouts },
+  row: { flexDirection: 'row', minHeight: size.readouts },
+  column: { flexDirection: 'column-reverse', justifyContent: 'center', width: 120, gap: space.xs },
+  columnItem: { minHeight: size.chip },
   readout: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: space.s },
   centre: { flex: 1.4 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -6,12 +6,14 @@ import { Plate } from '../ui/Plate';
 import { Text } from '../ui/Text';
 
 const LOW_MINUTES = 5;
+const MAX_DISPLAYED_MINUTES = 999;
 
 export function RecordingBadge(): ReactNode {
   const { t, duration } = useFormatter();
   const running = useStore(useStores().recording, (state) => state.running);
   if (!running) return null;
   const { kind, elapsedMs, minutesLeft } = running;
+  const minutes = minutesLeft > MAX_DISPLAYED_MINUTES ? `${MAX_DISPLAYED_MINUTES}+` : minutesLeft;
   return (
     <Plate>
       <Text
@@ -20,7 +22,7 @@ export function RecordingBadge(): ReactNode {
         colour="danger"
       >{`${t(`album.kinds.${kind}`)} ${duration(elapsedMs)}`}</Text>
       <Text variant="label" colour={minutesLeft < LOW_MINUTES ? 'warn' : 'muted'}>
-        {t('recording.spaceLeft', { minutes: minutesLeft })}
+        {t('recording.spaceLeft', { minutes })}
       </Text>
     </Plate>
   );

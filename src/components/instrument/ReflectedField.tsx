@@ -14,11 +14,12 @@ import { Text } from '../ui/Text';
 
 interface Props {
   instrument: Instrument;
+  onEdit?: () => void;
   onSet?: () => void;
 }
 
 /** Sets `reflectedTempC` from typed input or from a region placed on foil. */
-export function ReflectedField({ instrument, onSet }: Props): ReactNode {
+export function ReflectedField({ instrument, onEdit, onSet }: Props): ReactNode {
   const { notices } = useStores();
   const { t } = useFormatter();
   const { conditions, regions } = useStore(instrument, (state) => state.setup);
@@ -46,6 +47,7 @@ export function ReflectedField({ instrument, onSet }: Props): ReactNode {
         value={conditions.reflectedTempC}
         limits={CONDITION_LIMITS.reflectedTempC}
         disabled={locked}
+        onEdit={onEdit}
         onChange={setReflectedTemperature}
       />
       <Text variant="label">{t('instrument.foil.how')}</Text>

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',
-    backgroundColor: colours.plate,
+    backgroundColor: colours.surface,
   },
   top: { top: 0 },
   bottom: { bottom: 0 },

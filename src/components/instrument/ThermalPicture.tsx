@@ -1,4 +1,4 @@
-import { Canvas, Picture } from '@shopify/react-native-skia';
+import { Canvas, Group, Picture } from '@shopify/react-native-skia';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -21,20 +21,27 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A smaller image is drawn at this size and scaled down, so that its labels do not overlap. In dp. */
+const MIN_LAYOUT_EDGE = 280;
+
 const Surface = memo(function Surface({ instrument, editable = false, width, height }: Props & Size) {
   const { t } = useFormatter();
-  const picture = useScenePicture(instrument, width, height);
+  const scale = Math.min(1, Math.max(width, height) / MIN_LAYOUT_EDGE);
+  const picture = useScenePicture(instrument, width / scale, height / scale);
   return (
     <GestureDetector gesture={useRegionGesture(instrument, width, height, editable)}>
       <View
         accessible
         role="img"
         aria-label={t('instrument.picture')}
+        testID="thermal-image"
         collapsable={false}
         style={styles.surface}
       >
         <Canvas style={{ width, height }}>
-          <Picture picture={picture} />
+          <Group transform={[{ scale }]}>
+            <Picture picture={picture} />
+          </Group>
         </Canvas>
       </View>
     </GestureDetector>

@@ -16,9 +16,12 @@ interface Props {
   disabled?: boolean;
   /** Uses the full touch target height and grows to fill the row. */
   fill?: boolean;
+  /** With `fill`, takes an equal share of the row and allows a two-line label. */
+  equalWidth?: boolean;
 }
 
-export function Chip({ label, selected, onPress, role = 'radio', icon, disabled, fill }: Props): ReactNode {
+export function Chip(props: Props): ReactNode {
+  const { label, selected, onPress, role = 'radio', icon, disabled, fill, equalWidth } = props;
   const foreground = selected ? 'canvas' : 'text';
   return (
     <Touchable
@@ -27,10 +30,22 @@ export function Chip({ label, selected, onPress, role = 'radio', icon, disabled,
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[layout.row, styles.chip, fill && styles.fill, selected && styles.selected]}
+      style={[
+        layout.row,
+        styles.chip,
+        fill && styles.fill,
+        equalWidth && styles.equalWidth,
+        selected && styles.selected,
+      ]}
     >
       {icon && <Icon icon={icon} colour={foreground} size={18} />}
-      <Text variant="strong" colour={foreground} numberOfLines={1} style={layout.shrink}>
+      <Text
+        variant="strong"
+        colour={foreground}
+        centred
+        numberOfLines={equalWidth ? 2 : 1}
+        style={layout.shrink}
+      >
         {label}
       </Text>
     </Touchable>
@@ -48,5 +63,6 @@ const styles = StyleSheet.create({
     backgroundColor: colours.raised,
   },
   fill: { flexGrow: 1, minHeight: size.target, maxWidth: '100%' },
+  equalWidth: { flexBasis: 0, paddingHorizontal: space.xs },
   selected: { backgroundColor: colours.accent },
 });

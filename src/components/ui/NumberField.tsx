@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStores } from '../../hooks/useStores';
 import { parseNumber } from '../../utils/i18n/parseNumber';
@@ -17,6 +17,8 @@ export interface NumberFieldProps {
   /** Null leaves the field empty. */
   value: number | null;
   onChange: (value: number) => void;
+  /** Called on each keystroke, before the input is committed through `onChange`. */
+  onEdit?: () => void;
   limits: Limits;
   step: number;
   /** Input is rounded to this precision, so the displayed value equals the stored value. */
@@ -25,56 +27,71 @@ export interface NumberFieldProps {
   disabled?: boolean;
 }
 
-/** A numeric input with step buttons. Commits on blur; invalid input leaves `value` unchanged. */
+interface PendingInput {
+  readonly text: string;
+  /** The `value` being edited. An external change of `value` discards the input. */
+  readonly baseValue: number | null;
+  readonly error?: string;
+}
+
+/** A numeric input with step buttons. Commits when editing ends; invalid input leaves `value` unchanged. */
 export function NumberField(props: NumberFieldProps): ReactNode {
-  const { label, value, onChange, limits, step, decimals, unitSymbol, disabled } = props;
+  const { label, value, onChange, onEdit, limits, step, decimals, unitSymbol, disabled } = props;
   const { notices } = useStores();
   const { t, number } = useFormatter();
-  const [typed, setTyped] = useState<{ text: string; over: number | null; refusal?: string } | null>(null);
-  if (typed && typed.over !== value) setTyped(null);
-  const parsed = typed && parseNumber(typed.text, limits, unitSymbol);
+  const [pending, setPending] = useState<PendingInput | null>(null);
+  if (pending && pending.baseValue !== value) setPending(null);
+  const parsed = pending && parseNumber(pending.text, limits, unitSymbol);
 
-  function change(next: number): void {
-    setTyped(null);
-    onChange(clamp(roundTo(next, decimals), limits.min, limits.max));
+  function commitValue(nextValue: number): void {
+    setPending(null);
+    onChange(clamp(roundTo(nextValue, decimals), limits.min, limits.max));
   }
 
-  function stepBy(steps: number): void {
-    const from = parsed && 'value' in parsed ? parsed.value : value;
-    if (from !== null) change(from + steps * step);
+  function stepValue(direction: 1 | -1): void {
+    const currentValue = parsed && 'value' in parsed ? parsed.value : value;
+    if (currentValue !== null) commitValue(currentValue + direction * step);
   }
 
-  function commit(refuse: (refusal: string) => void): void {
+  function commitInput(showError: (error: string) => void): void {
     if (!parsed) return;
-    if ('value' in parsed) return change(parsed.value);
-    const [min, max] = [limits.min, limits.max].map((each) => number(each, decimals));
-    refuse(
-      t(parsed.problem === 'ambiguous' ? 'common.number.ambiguous' : 'common.number.refused', {
-        min,
-        max,
-      }),
-    );
+    if ('value' in parsed) return commitValue(parsed.value);
+    const range = { min: number(limits.min, decimals), max: number(limits.max, decimals) };
+    showError(t(parsed.problem === 'ambiguous' ? 'common.number.ambiguous' : 'common.number.refused', range));
   }
 
-  const commitInPlace = (): void => commit((refusal) => setTyped(typed && { ...typed, refusal }));
-  // Unmounting fires no blur event, so commit pending input in the effect cleanup.
-  const commitOnRemoval = useEffectEvent(() =>
-    commit((refusal) => notices.showWarning(() => `${label}: ${refusal}`)),
+  function endEditing(): void {
+    commitInput((error) => setPending(pending && { ...pending, error }));
+  }
+
+  // Neither Android's Back button, which hides the keyboard, nor unmounting fires a blur event.
+  const handleKeyboardHide = useEffectEvent(endEditing);
+  const handleUnmount = useEffectEvent(() =>
+    commitInput((error) => notices.showWarning(() => `${label}: ${error}`)),
   );
-  useEffect(() => () => commitOnRemoval(), []);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => handleKeyboardHide());
+    return () => {
+      subscription.remove();
+      handleUnmount();
+    };
+  }, []);
 
   return (
     <TextField
       label={unitSymbol ? `${label} (${unitSymbol})` : label}
-      value={typed?.text ?? (value === null ? '' : number(value, decimals))}
-      error={typed?.refusal}
+      value={pending?.text ?? (value === null ? '' : number(value, decimals))}
+      error={pending?.error}
       readOnly={disabled}
       keyboardType="numeric"
       returnKeyType="done"
       maxLength={16}
       selectTextOnFocus
-      onChangeText={(text) => setTyped({ text, over: value })}
-      onBlur={commitInPlace}
+      onChangeText={(text) => {
+        setPending({ text, baseValue: value });
+        onEdit?.();
+      }}
+      onBlur={endEditing}
       style={styles.input}
       before={
         <IconButton
@@ -82,7 +99,7 @@ export function NumberField(props: NumberFieldProps): ReactNode {
           icon={Minus}
           label={t('common.number.decrease', { label })}
           disabled={disabled || value === null || value <= limits.min}
-          onPress={() => stepBy(-1)}
+          onPress={() => stepValue(-1)}
         />
       }
       after={
@@ -91,7 +108,7 @@ export function NumberField(props: NumberFieldProps): ReactNode {
           icon={Plus}
           label={t('common.number.increase', { label })}
           disabled={disabled || value === null || value >= limits.max}
-          onPress={() => stepBy(1)}
+          onPress={() => stepValue(1)}
         />
       }
     />

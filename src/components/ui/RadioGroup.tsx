@@ -11,11 +11,13 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   getLabel?: (value: Value) => string;
   isDisabled?: (value: Value) => boolean;
+  /** Wraps long labels instead of wrapping the row. */
+  singleRow?: boolean;
 }
 
 /** A single-select group of chips. */
 export function RadioGroup<Value extends string>(props: Props<Value>): ReactNode {
-  const { label, options, value, onChange, getLabel = String, isDisabled } = props;
+  const { label, options, value, onChange, getLabel = String, isDisabled, singleRow } = props;
   return (
     <View style={layout.stack}>
       <Text variant="label">{label}</Text>
@@ -24,6 +26,7 @@ export function RadioGroup<Value extends string>(props: Props<Value>): ReactNode
           <Chip
             key={option}
             fill
+            equalWidth={singleRow}
             label={getLabel(option)}
             selected={option === value}
             disabled={isDisabled?.(option)}

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -18,22 +18,25 @@ interface Props {
   action?: ReactNode;
   /** Pinned under the content. */
   footer?: ReactNode;
-  /** Uses the maximum height regardless of the content. */
-  tall?: boolean;
+  /** `content` fits the content; `half` also leaves the thermal image visible; `full` never resizes. */
+  height?: 'content' | 'half' | 'full';
 }
 
 /**
  * A bottom sheet, open while mounted as a Screen's `overlay`. It has no scrim and never covers the readouts,
  * so they stay visible while a setting changes.
  */
-export function Sheet({ title, onClose, children, action, footer, tall }: Props): ReactNode {
+export function Sheet({ title, onClose, children, action, footer, height = 'content' }: Props): ReactNode {
   const { t } = useFormatter();
   const [container, onLayout] = useSize();
   useBackButton(onClose);
+  const backdrop = (
+    <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+  );
 
   return (
     <>
-      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      {backdrop}
       <View style={styles.container} onLayout={onLayout}>
         {container && (
           <BottomSheet
@@ -41,17 +44,17 @@ export function Sheet({ title, onClose, children, action, footer, tall }: Props)
             accessibilityRole={null}
             accessibilityLabel={null}
             enableContentPanningGesture={false}
+            overDragResistanceFactor={0}
+            enableDynamicSizing={false}
+            snapPoints={SNAP_POINTS}
             android_keyboardInputMode="adjustResize"
             animationConfigs={ANIMATION}
             handleComponent={null}
             backgroundComponent={null}
           >
-            <BottomSheetView>
-              <View
-                role="dialog"
-                aria-label={title}
-                style={[styles.sheet, tall ? { height: container.height } : { maxHeight: container.height }]}
-              >
+            <View style={[styles.anchor, { height: container.height }]}>
+              {backdrop}
+              <View role="dialog" aria-label={title} style={[styles.sheet, HEIGHTS[height]]}>
                 <View style={styles.header}>
                   <Text role="heading" variant="title" numberOfLines={2} style={layout.fill}>
                     {title}
@@ -67,7 +70,7 @@ export function Sheet({ title, onClose, children, action, footer, tall }: Props)
                 </ScrollView>
                 {footer && <View style={[layout.row, styles.footer]}>{footer}</View>}
               </View>
-            </BottomSheetView>
+            </View>
           </BottomSheet>
         )}
       </View>
@@ -76,9 +79,17 @@ export function Sheet({ title, onClose, children, action, footer, tall }: Props)
 }
 
 const ANIMATION = { duration: MOTION_MS };
+/** Flexbox sizes the visible panel, so content and keyboard changes need no new snap point. */
+const SNAP_POINTS = ['100%'];
+const HEIGHTS = {
+  content: { maxHeight: '100%' },
+  half: { maxHeight: '62%' },
+  full: { height: '100%' },
+} as const;
 
 const styles = StyleSheet.create({
   container: { flex: 1, marginTop: size.readouts, pointerEvents: 'box-none' },
+  anchor: { justifyContent: 'flex-end' },
   sheet: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -53,7 +53,7 @@ export function ConnectionStatus(): ReactNode {
   function copyDiagnostics(): void {
     phone
       .copyText(connection.getDiagnostics())
-      .then(() => notices.showSuccess(({ t }) => t('live.connect.diagnosticsCopied')), notices.showError);
+      .then(() => notices.showInfo(({ t }) => t('live.connect.diagnosticsCopied')), notices.showError);
   }
 
   return (

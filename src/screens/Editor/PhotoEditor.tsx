@@ -40,7 +40,7 @@ export function PhotoEditor({ photo, instrument }: { photo: Capture; instrument:
       (asCopy ? album.saveCopy : album.editCapture)(photo.id, edits),
     );
     if (!saved.current) return;
-    notices.showSuccess(() => t(asCopy ? 'album.editor.copySaved' : 'album.editor.saved'));
+    notices.showInfo(() => t(asCopy ? 'album.editor.copySaved' : 'album.editor.saved'));
     navigation.goBack();
   }
 

@@ -44,7 +44,7 @@ function Player({ capture, playback, curves }: PlayerProps): ReactNode {
       scene &&
       (await notices.runTask(t('album.editor.saving'), () => album.savePhoto(scene, capture.device, takenAt)))
     ) {
-      notices.showSuccess(() => t('album.photoSaved'));
+      notices.showInfo(() => t('album.photoSaved'));
     }
   }
 

@@ -45,7 +45,7 @@ export function ReportBuilderScreen({
   /** Saves the draft, then runs `action`. The Reports screen shows its progress. */
   async function saveAndRun(action: ReportAction): Promise<void> {
     if (!(await reportDrafts.saveDraft(id))) return;
-    notices.showSuccess(({ t }) => t('reports.builder.saved'));
+    notices.showInfo(({ t }) => t('reports.builder.saved'));
     navigation.popTo('Reports');
     await reportJobs.runAction(action, id);
   }

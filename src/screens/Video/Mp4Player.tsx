@@ -10,19 +10,25 @@ import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useStores } from '../../hooks/useStores';
 import { AppError } from '../../utils/ports/AppError';
 
-export function Mp4Player({ captureId, onCancel }: { captureId: string; onCancel: () => void }): ReactNode {
-  const { album, exporter, phone } = useStores();
+interface Props {
+  captureId: string;
+  onEncodedChange: (encoded: boolean) => void;
+  onCancel: () => void;
+}
+
+export function Mp4Player({ captureId, onEncodedChange, onCancel }: Props): ReactNode {
+  const { album, exporter } = useStores();
   const { t } = useFormatter();
   const [fraction, setFraction] = useState(0);
   const [playError, setPlayError] = useState<AppError | null>(null);
   const source = useAsyncValue(
     useCallback(
-      async (signal: AbortSignal) => ({
-        uri: await exporter
-          .getMp4Uri(album.getCapture(captureId), { report: setFraction, signal })
-          .finally(phone.keepAwake()),
-      }),
-      [album, captureId, exporter, phone],
+      async (signal: AbortSignal) => {
+        const uri = await exporter.getMp4Uri(album.getCapture(captureId), { report: setFraction, signal });
+        onEncodedChange(true);
+        return { uri };
+      },
+      [album, captureId, exporter, onEncodedChange],
     ),
   );
 

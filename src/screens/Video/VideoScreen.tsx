@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Share2 from 'lucide-react-native/icons/share-2';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -15,6 +15,7 @@ export function VideoScreen({ route, navigation }: StackScreenProps<Routes, 'Vid
   const { t } = useFormatter();
   const focused = useIsFocused();
   const { captureId } = route.params;
+  const [encoded, setEncoded] = useState(false);
   return (
     <Screen
       title={t('album.kinds.video')}
@@ -24,6 +25,7 @@ export function VideoScreen({ route, navigation }: StackScreenProps<Routes, 'Vid
             fill
             icon={Share2}
             label={t('common.share')}
+            disabled={!encoded}
             onPress={() => exporter.shareCaptures([album.getCapture(captureId)])}
           />
           <Button
@@ -36,7 +38,9 @@ export function VideoScreen({ route, navigation }: StackScreenProps<Routes, 'Vid
         </>
       }
     >
-      {focused && <Mp4Player captureId={captureId} onCancel={navigation.goBack} />}
+      {focused && (
+        <Mp4Player captureId={captureId} onEncodedChange={setEncoded} onCancel={navigation.goBack} />
+      )}
     </Screen>
   );
 }

@@ -91,9 +91,7 @@ export function createRemoteOperations(
     const { shareUrl, expiresAt } =
       link && new Date(link.expiresAt) > phone.now() ? link : await requestLink(id, reportStep);
     await phone.copyText(shareUrl);
-    notices.showSuccess(({ t, dateTime }) =>
-      t('reports.linkCopied', { until: dateTime(new Date(expiresAt)) }),
-    );
+    notices.showInfo(({ t, dateTime }) => t('reports.linkCopied', { until: dateTime(new Date(expiresAt)) }));
   };
 
   const removeUpload: ReportOperation = async (id, reportStep) => {

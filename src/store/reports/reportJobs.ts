@@ -56,7 +56,7 @@ export function createReportJobsStore(
         // Delete the remote copy first, so a failure leaves the report listed for a retry.
         await removeUpload(id, reportStep);
         await reports.removeReport(id);
-        notices.showSuccess(({ t }) => t('reports.deleting.done'));
+        notices.showInfo(({ t }) => t('reports.deleting.done'));
       } catch (cause) {
         notices.showWarning(({ t, error }) => t('reports.deleting.failed', { reason: error(cause) }));
       }

@@ -28,15 +28,23 @@ export function FindEmissivitySheet(props: SheetProps & { regionId: string | nul
   const [source, setSource] = useState<string | null>(regions.length === 1 ? THERMOMETER : null);
   const [contactC, setContactC] = useState<number | null>(null);
 
+  const [editingContact, setEditingContact] = useState(false);
+
   const titles = Object.fromEntries(regions.map((region) => [region.id, regionTitle(region)]));
   const others = regions.filter(({ id }) => id !== surfaceId);
   const surface = regions.find(({ id }) => id === surfaceId);
   const tape = others.find(({ id }) => id === source);
-  const trueTemperature: TrueTemperature | null = tape
-    ? { tape }
-    : source === THERMOMETER && contactC !== null
-      ? { contactC }
-      : null;
+  function getTrueTemperature(): TrueTemperature | null {
+    if (tape) return { tape };
+    return source === THERMOMETER && contactC !== null && !editingContact ? { contactC } : null;
+  }
+
+  function commitContactTemperature(celsius: number): void {
+    setContactC(celsius);
+    setEditingContact(false);
+  }
+
+  const trueTemperature = getTrueTemperature();
   const sheetProps = {
     title: t('instrument.find.title'),
     action: <GuideButton page="emissivity" />,
@@ -80,8 +88,12 @@ export function FindEmissivitySheet(props: SheetProps & { regionId: string | nul
     );
 
   return (
-    <Sheet tall {...sheetProps} footer={footer}>
-      <ReflectedField instrument={instrument} onSet={() => setConfirmed(true)} />
+    <Sheet height="full" {...sheetProps} footer={footer}>
+      <ReflectedField
+        instrument={instrument}
+        onEdit={() => setConfirmed(false)}
+        onSet={() => setConfirmed(true)}
+      />
       <SwitchRow
         title={t('instrument.find.confirm')}
         detail={t('instrument.find.whyConfirm')}
@@ -111,7 +123,8 @@ export function FindEmissivitySheet(props: SheetProps & { regionId: string | nul
           label={t('instrument.find.contact')}
           value={contactC}
           limits={MODEL_RANGE}
-          onChange={setContactC}
+          onEdit={() => setEditingContact(true)}
+          onChange={commitContactTemperature}
         />
       )}
       {others.length === 0 && <Note>{t('instrument.find.orTape')}</Note>}

@@ -22,7 +22,7 @@ export function ImageSheet({ instrument, openSheet, onClose }: SheetProps): Reac
   const x4Disabled = useStore(instrument, (state) => state.x4Disabled);
   const hasVisibleFrame = useStore(instrument, ({ readoutScene }) => Boolean(readoutScene?.visible));
   return (
-    <Sheet title={t('picture.title')} onClose={onClose}>
+    <Sheet height="half" title={t('picture.title')} onClose={onClose}>
       {hasVisibleFrame && <EffectControls instrument={instrument} openSheet={openSheet} />}
       <RadioGroup
         label={t('picture.superResolution.title')}

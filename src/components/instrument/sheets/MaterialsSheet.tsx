@@ -68,7 +68,7 @@ export function MaterialsSheet({
   }
 
   return (
-    <Sheet tall title={t('materials.title')} onClose={onClose}>
+    <Sheet height="full" title={t('materials.title')} onClose={onClose}>
       <TextField
         label={t('materials.search')}
         value={query}

@@ -13,7 +13,7 @@ export function PaletteSheet({ instrument, onClose }: SheetProps): ReactNode {
   const { t } = useFormatter();
   const { palette, lockedSpan } = useStore(instrument, (state) => state.look);
   return (
-    <Sheet title={t('instrument.palette.title')} onClose={onClose}>
+    <Sheet height="half" title={t('instrument.palette.title')} onClose={onClose}>
       <PalettePicker value={palette} onChange={(name) => instrument.setLook({ palette: name })} />
       <SwitchRow
         title={t('instrument.span.lock')}

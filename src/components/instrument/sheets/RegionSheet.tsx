@@ -30,7 +30,7 @@ export function RegionSheet({
   const pictureEmissivity = setup.conditions.emissivity;
 
   return (
-    <Sheet tall title={`${t(`instrument.shapes.${region.type}`)} ${region.id}`} onClose={onClose}>
+    <Sheet height="full" title={`${t(`instrument.shapes.${region.type}`)} ${region.id}`} onClose={onClose}>
       {scene && statistics ? (
         <>
           <StatisticsRow scene={scene} statistics={statistics} />

@@ -29,7 +29,7 @@ export const de: Translation<typeof en> = {
     connected: 'Verbunden',
     denied: 'Berechtigung verweigert',
     deniedHint: {
-      usb: 'Versuchen Sie es erneut und wählen Sie OK, wenn Android nach dem USB-Gerät fragt.',
+      usb: 'Versuchen Sie es erneut und wählen Sie OK, wenn Android nach dem USB-Gerät fragt. Fragt es nicht, schalten Sie den Kamerazugriff in den Schnelleinstellungen ein.',
       camera:
         'Android öffnet eine USB-Kamera nur mit der Kamera-Berechtigung. Versuchen Sie es erneut oder erteilen Sie sie in den App-Einstellungen.',
     },

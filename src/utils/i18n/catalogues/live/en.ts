@@ -25,7 +25,7 @@ export const en = {
     connected: 'Connected',
     denied: 'Permission denied',
     deniedHint: {
-      usb: 'Tap Retry and choose OK when Android asks about the USB device.',
+      usb: 'Tap Retry and choose OK when Android asks about the USB device. If it does not ask, switch on Camera access in Quick Settings.',
       camera:
         'Android opens a USB camera only with the Camera permission. Tap Retry, or allow it in the app’s settings.',
     },

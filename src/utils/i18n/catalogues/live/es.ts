@@ -28,7 +28,7 @@ export const es: Translation<typeof en> = {
     connected: 'Conectada',
     denied: 'Permiso denegado',
     deniedHint: {
-      usb: 'Toca Reintentar y acepta cuando Android pregunte por el dispositivo USB.',
+      usb: 'Toca Reintentar y acepta cuando Android pregunte por el dispositivo USB. Si no pregunta, activa el acceso a la cámara en los ajustes rápidos.',
       camera:
         'Android solo abre una cámara USB con el permiso de Cámara. Toca Reintentar o concédelo en los ajustes de la app.',
     },

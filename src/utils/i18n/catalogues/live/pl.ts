@@ -28,7 +28,7 @@ export const pl: PolishTranslation<typeof en> = {
     connected: 'Połączono',
     denied: 'Odmówiono uprawnienia',
     deniedHint: {
-      usb: 'Dotknij „Ponów” i wybierz OK, gdy Android zapyta o urządzenie USB.',
+      usb: 'Dotknij „Ponów” i wybierz OK, gdy Android zapyta o urządzenie USB. Jeśli nie pyta, włącz dostęp do aparatu w szybkich ustawieniach.',
       camera:
         'Android otwiera kamerę USB tylko z uprawnieniem Aparat. Dotknij „Ponów” albo nadaj je w ustawieniach aplikacji.',
     },
