@@ -1,6 +1,6 @@
 const shared = {
   roots: ['<rootDir>/test'],
-  transform: { '\\.[jt]sx?$': 'babel-jest' },
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: ['/node_modules/(?!(nanoevents|d3-array|internmap|@shopify/react-native-skia)/)'],
 };
 
