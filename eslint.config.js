@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 module.exports = defineConfig([
-  globalIgnores(['android/', 'build/', 'test-results/', '**/.expo/']),
+  globalIgnores(['android/', 'build/', 'dev/dist/', 'test-results/', '**/.expo/']),
   expo,
   {
     // TypeScript checks these itself, and far faster.

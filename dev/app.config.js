@@ -5,5 +5,5 @@ module.exports = {
   slug: 'kelvmark',
   version,
   platforms: ['web'],
-  web: { favicon: '../assets/favicon.png' },
+  web: { favicon: require.resolve('../assets/favicon.png') },
 };

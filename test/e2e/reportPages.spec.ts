@@ -51,7 +51,7 @@ test('the print service serves only the dev app, and says so when it has no Chro
   const service = await startPrintService({ port, appPort: 4000 });
   const print = (origin) =>
     fetch(`http://localhost:${port}/pdf`, { method: 'POST', headers: { origin }, body: 'Hi' });
-  const { CHROMIUM_PATH = '' } = process.env;
+  const originalChromiumPath = process.env.CHROMIUM_PATH ?? '';
   try {
     expect((await print('http://localhost:4000')).status).toBe(200);
     expect((await print('http://localhost:4001')).status).toBe(403);
@@ -59,7 +59,7 @@ test('the print service serves only the dev app, and says so when it has no Chro
     process.env.CHROMIUM_PATH = 'no-such-browser';
     expect((await (await print('http://localhost:4000')).json()).message).toContain('needs Chromium');
   } finally {
-    process.env.CHROMIUM_PATH = CHROMIUM_PATH;
+    process.env.CHROMIUM_PATH = originalChromiumPath;
     await service.close();
   }
 });
