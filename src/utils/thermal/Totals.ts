@@ -23,7 +23,7 @@ interface Sweep {
   sumOfSquares: number;
 }
 
-function noteExtreme(sweep: Sweep, value: number, index: number): void {
+function updateExtremes(sweep: Sweep, value: number, index: number): void {
   // An entry that is not filled yet is 0.
   if (sweep.thermometer.table[value] === 0) sweep.thermometer.cover(value);
   if (value < sweep.minRaw) {
@@ -36,25 +36,36 @@ function noteExtreme(sweep: Sweep, value: number, index: number): void {
   }
 }
 
+function addPixel(sweep: Sweep, value: number, index: number): void {
+  if (value < sweep.minRaw || value > sweep.maxRaw) updateExtremes(sweep, value, index);
+  const celsius = sweep.thermometer.table[value];
+  sweep.sum += celsius;
+  sweep.sumOfSquares += celsius * celsius;
+}
+
 /**
- * The phone interprets this loop, so an ordinary pixel costs two comparisons, a look-up and two sums. Hermes
- * copies every changing local on each turn, and twice in a `for`: keep the locals few and the `do`.
+ * The hot loop. Typed-array reads dominate on Hermes, so it reads two little-endian pixels at once. Hermes
+ * also copies every mutable local per iteration, twice in a `for`: keep the locals few and the `do`.
  */
-function sweepRun(sweep: Sweep, raw: Uint16Array, start: number, end: number): void {
+function addPixelPairs(sweep: Sweep, pairs: Int32Array, startPair: number, endPair: number): void {
   const { table } = sweep.thermometer;
   let { minRaw, maxRaw, sum, sumOfSquares } = sweep;
-  let index = start;
+  let pairIndex = startPair;
   do {
-    const value = raw[index];
-    if (value < minRaw || value > maxRaw) {
-      noteExtreme(sweep, value, index);
+    const pair = pairs[pairIndex];
+    const first = pair & 0xffff;
+    const second = pair >>> 16;
+    if (first < minRaw || first > maxRaw || second < minRaw || second > maxRaw) {
+      updateExtremes(sweep, first, 2 * pairIndex);
+      updateExtremes(sweep, second, 2 * pairIndex + 1);
       minRaw = sweep.minRaw;
       maxRaw = sweep.maxRaw;
     }
-    const celsius = table[value];
-    sum += celsius;
-    sumOfSquares += celsius * celsius;
-  } while (++index < end);
+    const firstC = table[first];
+    const secondC = table[second];
+    sum += firstC + secondC;
+    sumOfSquares += firstC * firstC + secondC * secondC;
+  } while (++pairIndex < endPair);
   sweep.sum = sum;
   sweep.sumOfSquares = sumOfSquares;
 }
@@ -70,10 +81,17 @@ export function totalsOf(raw: Uint16Array, runs: Runs, thermometer: Thermometer)
     sum: 0,
     sumOfSquares: 0,
   };
+  const pairs = new Int32Array(raw.buffer, raw.byteOffset, raw.length >> 1);
   let pixels = 0;
   for (let run = 0; run < runs.length; run += 2) {
-    sweepRun(sweep, raw, runs[run], runs[run + 1]);
-    pixels += runs[run + 1] - runs[run];
+    const start = runs[run];
+    const end = runs[run + 1];
+    const startPair = (start + 1) >> 1;
+    const endPair = end >> 1;
+    if (start < 2 * startPair) addPixel(sweep, raw[start], start);
+    if (startPair < endPair) addPixelPairs(sweep, pairs, startPair, endPair);
+    if (end > 2 * endPair) addPixel(sweep, raw[end - 1], end - 1);
+    pixels += end - start;
   }
   const { minIndex, maxIndex, sum, sumOfSquares } = sweep;
   const outOfRangePixels = Math.floor(sum / OUT_OF_RANGE_ENTRY + 0.5);
