@@ -63,7 +63,7 @@ export async function createStores(services: Services, pictures: PictureMaker): 
   });
   limitSuperResolution(live.instrument, recording, notices);
   const liveCurves = createLiveCurvesStore(services, live.instrument, connection);
-  const exporter = createExporter(services, { album, notices, settings, pictures });
+  const exporter = createExporter(services, { album, notices, recording, settings, pictures });
 
   await settings.load();
   void connection.connect();

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { sum } from 'd3-array';
 import { format as formatDate } from 'date-fns/format';
 import { findUniqueFileName, createExportPath } from '../utils/export/exportPaths';
 import { writeMp4 } from '../utils/export/writeMp4';
@@ -11,6 +12,7 @@ import { encodeWorkbook, type Sheet } from '../utils/formats/workbook/Workbook';
 import type { PictureMaker } from '../utils/imaging/PictureMaker';
 import type { Scene } from '../utils/imaging/Scene';
 import { pictureSize } from '../utils/imaging/viewport';
+import { AppError } from '../utils/ports/AppError';
 import { reportProgress, type Progress } from '../utils/ports/Progress';
 import type { Services } from '../utils/ports/Services';
 import { CAPTURES_DIRECTORY } from '../utils/storage/capturePaths';
@@ -18,6 +20,7 @@ import type { Curve } from '../utils/thermal/Curve';
 import type { Size } from '../utils/thermal/Frame';
 import type { AlbumStore } from './album';
 import type { NoticesStore } from './notices';
+import type { RecordingStore } from './recording';
 import type { SettingsStore } from './settings';
 
 /** Exports files in the current language and unit. `share*` methods display progress and errors. */
@@ -38,6 +41,8 @@ const MIME_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 const PICTURE_LONG_EDGE = 1280;
+/** SheetJS blocks the thread, and the camera's queue then drops frames. This fits the live 10-minute window. */
+const MAX_CELLS_WHILE_RECORDING = 20_000;
 
 interface ExportFile {
   readonly baseName: string;
@@ -48,6 +53,7 @@ interface ExportFile {
 interface Dependencies {
   readonly album: AlbumStore;
   readonly notices: NoticesStore;
+  readonly recording: RecordingStore;
   readonly settings: SettingsStore;
   readonly pictures: PictureMaker;
 }
@@ -57,16 +63,22 @@ const getCaptureBaseName = ({ createdAt }: Capture): string =>
 
 export function createExporter(
   services: Services,
-  { album, notices, settings, pictures }: Dependencies,
+  { album, notices, recording, settings, pictures }: Dependencies,
 ): Exporter {
   const { files, phone, sharing } = services;
   const encoderMutex = new Mutex();
   const getCurrentBaseName = (): string => `thermal_${formatDate(phone.now(), 'yyyyMMdd_HHmm')}`;
-  const exportWorkbook = (sheets: Sheet[]): ExportFile => ({
-    baseName: getCurrentBaseName(),
-    extension: 'xlsx',
-    content: encodeWorkbook(sheets),
-  });
+
+  function exportWorkbook(sheets: Sheet[]): ExportFile {
+    const cellCount = sum(
+      sheets.flatMap(({ rows }) => rows),
+      (row) => row.length,
+    );
+    if (recording.getState().running && cellCount > MAX_CELLS_WHILE_RECORDING) {
+      throw new AppError('recording/export-too-large');
+    }
+    return { baseName: getCurrentBaseName(), extension: 'xlsx', content: encodeWorkbook(sheets) };
+  }
 
   function exportPicture(photo: Capture, scene: Scene): ExportFile {
     const content = pictures.jpeg(scene, settings.getState().format, pictureSize(scene, PICTURE_LONG_EDGE));

@@ -26,7 +26,7 @@ function escapeCell(cell: Cell): Cell {
 
 function sanitizeSheetName(name: string): string {
   return name
-    .replace(/[\\/?*[\]:'\p{Cc}]/gu, '_')
+    .replace(/[\\/?*[\]:'\u0000-\u001f]/g, '_')
     .slice(0, 31)
     .trim();
 }
