@@ -1,9 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/findChromium';
+import { requireChromium } from './dev/findChromium';
 import { WEB_BUILD_URL } from './dev/scripts/serveWebBuild';
-
-const executablePath = findChromium();
-if (!executablePath) throw new Error('Chromium was not found. Add it to PATH or set CHROMIUM_PATH.');
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -14,7 +11,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL: WEB_BUILD_URL,
-    launchOptions: { executablePath },
+    launchOptions: { executablePath: requireChromium() },
     viewport: { width: 360, height: 640 },
     locale: 'en-GB',
     permissions: ['clipboard-read', 'clipboard-write'],
