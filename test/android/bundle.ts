@@ -7,6 +7,9 @@ import { runExpo } from '../../dev/scripts/runExpo';
 
 const OUTPUT_DIRECTORY = 'build/android-bundle';
 
+/** React Native ships the Hermes compiler for Linux on x64 only. */
+const BYTECODE_FLAGS = process.arch === 'x64' ? [] : ['--no-bytecode'];
+
 let sources;
 
 before(async () => {
@@ -14,7 +17,7 @@ before(async () => {
     'export',
     '--platform',
     'android',
-    '--no-bytecode',
+    ...BYTECODE_FLAGS,
     '--source-maps',
     '--output-dir',
     OUTPUT_DIRECTORY,
