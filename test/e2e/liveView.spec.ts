@@ -35,6 +35,31 @@ test('closing a sheet commits the input that is being typed', async ({ app }) =>
   await expect(app.getByTestId('reading-centre')).toHaveText('52.7 °C');
 });
 
+test('unplugging discards the input that is being typed', async ({ app }) => {
+  await app.openFrame(UNIFORM_FRAME);
+  await app.clickButtons(/^Conditions/);
+  await app.getField('Reflected temperature (°C)').fill('3');
+  await app.callCamera('unplug');
+  await expect(app.getHeading('No device')).toBeVisible();
+  await app.callCamera('plug');
+  await expect(app.getButton(/^Conditions/)).toContainText('refl. 20.0 °C');
+});
+
+test('switching off a region’s emissivity discards the input that is being typed', async ({ app, page }) => {
+  await app.openFrame(UNIFORM_FRAME);
+  await app.addRegion('Spot', [0.3, 0.3]);
+  await app.getByTestId('region-summary').click();
+  const overrideSwitch = page.getByRole('switch', { name: 'Own emissivity' });
+  await overrideSwitch.click();
+  await app.getField('Emissivity').fill('0.5');
+
+  // A synthetic click does not blur the field, as on Android.
+  await overrideSwitch.dispatchEvent('click');
+
+  await app.closeSheet();
+  expect(parseTemperature((await app.readRegion('S1')).avg)).toBe(51.6);
+});
+
 test('field fault: units mixed (reflected temperature entered in °F)', async ({ app }) => {
   await app.openFrame(UNIFORM_FRAME);
   await app.setCondition('Emissivity', '.5');

@@ -24,15 +24,19 @@ interface Props {
   lastSecond: number;
   /** The playback position. The readings default to those at `lastSecond`. */
   cursorSecond?: number;
+  /** Hides the readings, because the last sample is no longer current. */
+  stale?: boolean;
 }
 
 /** Plots the selected region's curve and shows its readings at the cursor. */
-export function Curves({ curves, lastSecond, cursorSecond }: Props): ReactNode {
+export function Curves({ curves, lastSecond, cursorSecond, stale }: Props): ReactNode {
   const { t, duration, temperature } = useFormatter();
   const [selectedId, setSelectedId] = useState<string>();
   const curve = curves.find(({ region }) => region?.id === selectedId) ?? curves[0];
   const { samples } = curve;
-  const sample = samples.findLast(({ second }) => second === (cursorSecond ?? lastSecond));
+  const sample = stale
+    ? undefined
+    : samples.findLast(({ second }) => second === (cursorSecond ?? lastSecond));
 
   const chart = useMemo(() => {
     const minSecond = samples.at(0)?.second ?? lastSecond;

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { layout } from '../theme/layout';
 import { colours, radius, size, space } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -35,8 +35,6 @@ export function Button(props: Props): ReactNode {
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      // Android does not blur a focused field on a button press, and fields commit on blur.
-      onPressIn={() => Keyboard.dismiss()}
       onPress={() => onPress()}
       style={[
         layout.row,

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -37,6 +38,7 @@ interface PendingInput {
 /** A numeric input with step buttons. Commits when editing ends; invalid input leaves `value` unchanged. */
 export function NumberField(props: NumberFieldProps): ReactNode {
   const { label, value, onChange, onEdit, limits, step, decimals, unitSymbol, disabled } = props;
+  const navigation = useNavigation();
   const { notices } = useStores();
   const { t, number } = useFormatter();
   const [pending, setPending] = useState<PendingInput | null>(null);
@@ -54,7 +56,8 @@ export function NumberField(props: NumberFieldProps): ReactNode {
   }
 
   function commitInput(showError: (error: string) => void): void {
-    if (!parsed) return;
+    // Unplugging removes the screen mid-typing, and a partial number must not be applied.
+    if (!parsed || !navigation.isFocused()) return;
     if ('value' in parsed) return commitValue(parsed.value);
     const range = { min: number(limits.min, decimals), max: number(limits.max, decimals) };
     showError(t(parsed.problem === 'ambiguous' ? 'common.number.ambiguous' : 'common.number.refused', range));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Keyboard, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -11,6 +11,8 @@ export function Touchable({ style, disabled, role = 'button', ...rest }: Props):
     <Pressable
       role={role}
       disabled={disabled}
+      // Android does not blur a focused field on a press elsewhere, and fields commit on blur.
+      onPressIn={() => Keyboard.dismiss()}
       style={({ pressed }) => [style, { opacity: disabled ? 0.4 : pressed ? 0.6 : 1 }]}
       {...rest}
     />

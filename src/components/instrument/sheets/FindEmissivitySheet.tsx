@@ -74,7 +74,7 @@ export function FindEmissivitySheet(props: SheetProps & { regionId: string | nul
     );
   }
 
-  const nextStep = !confirmed ? 'reflected' : !surface ? 'surface' : 'truth';
+  const nextStep = !confirmed ? 'reflected' : !surface ? 'surface' : 'trueTemperature';
   const footer =
     confirmed && surface && trueTemperature ? (
       <EmissivityResult

@@ -12,6 +12,13 @@ import type { SheetProps } from './SheetProps';
 export function PaletteSheet({ instrument, onClose }: SheetProps): ReactNode {
   const { t } = useFormatter();
   const { palette, lockedSpan } = useStore(instrument, (state) => state.look);
+
+  /** The field commits pending input on unmount, which must not undo unlocking the span. */
+  function updateSpanLimit(end: 'minC' | 'maxC', celsius: number): void {
+    const currentSpan = instrument.getState().look.lockedSpan;
+    if (currentSpan) instrument.setLook({ lockedSpan: setSpanLimit(currentSpan, end, celsius) });
+  }
+
   return (
     <Sheet height="half" title={t('instrument.palette.title')} onClose={onClose}>
       <PalettePicker value={palette} onChange={(name) => instrument.setLook({ palette: name })} />
@@ -28,7 +35,7 @@ export function PaletteSheet({ instrument, onClose }: SheetProps): ReactNode {
             label={t(`instrument.span.${end}`)}
             value={lockedSpan[end]}
             limits={MODEL_RANGE}
-            onChange={(celsius) => instrument.setLook({ lockedSpan: setSpanLimit(lockedSpan, end, celsius) })}
+            onChange={(celsius) => updateSpanLimit(end, celsius)}
           />
         ))}
     </Sheet>

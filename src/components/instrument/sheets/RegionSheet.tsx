@@ -29,6 +29,12 @@ export function RegionSheet({
   if (!region) return null;
   const pictureEmissivity = setup.conditions.emissivity;
 
+  /** The field commits pending input on unmount, which must not undo switching the override off. */
+  function updateOverride(emissivity: number): void {
+    const currentRegion = instrument.getState().setup.regions.find(({ id }) => id === regionId);
+    if (currentRegion?.emissivity !== null) instrument.setEmissivity(regionId, emissivity);
+  }
+
   return (
     <Sheet height="full" title={`${t(`instrument.shapes.${region.type}`)} ${region.id}`} onClose={onClose}>
       {scene && statistics ? (
@@ -70,7 +76,7 @@ export function RegionSheet({
             label={t('instrument.conditions.emissivity')}
             value={region.emissivity}
             disabled={locked}
-            onChange={(emissivity) => instrument.setEmissivity(regionId, emissivity)}
+            onChange={updateOverride}
           />
         )}
         <EmissivityHelp openSheet={openSheet} regionId={regionId} disabled={locked} />

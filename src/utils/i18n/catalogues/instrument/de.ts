@@ -82,7 +82,7 @@ export const de: Translation<typeof en> = {
     next: {
       reflected: 'Schritt 1 von 3: reflektierte Temperatur messen oder bestätigen.',
       surface: 'Schritt 2 von 3: Bereich auf der blanken Oberfläche wählen.',
-      truth: 'Schritt 3 von 3: wahre Temperatur der Oberfläche angeben.',
+      trueTemperature: 'Schritt 3 von 3: wahre Temperatur der Oberfläche angeben.',
     },
     refusals: {
       outOfRange:

@@ -78,7 +78,7 @@ export const en = {
     next: {
       reflected: 'Step 1 of 3: measure or confirm the reflected temperature.',
       surface: 'Step 2 of 3: pick the region on the bare surface.',
-      truth: 'Step 3 of 3: give the surface’s true temperature.',
+      trueTemperature: 'Step 3 of 3: give the surface’s true temperature.',
     },
     refusals: {
       outOfRange: 'Part of a region is out of range. Move it or make it smaller.',

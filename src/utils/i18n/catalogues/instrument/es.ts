@@ -82,7 +82,7 @@ export const es: Translation<typeof en> = {
     next: {
       reflected: 'Paso 1 de 3: mide o confirma la temperatura reflejada.',
       surface: 'Paso 2 de 3: elige la zona sobre la superficie descubierta.',
-      truth: 'Paso 3 de 3: indica la temperatura real de la superficie.',
+      trueTemperature: 'Paso 3 de 3: indica la temperatura real de la superficie.',
     },
     refusals: {
       outOfRange: 'Parte de una zona está fuera de rango. Muévela o redúcela.',

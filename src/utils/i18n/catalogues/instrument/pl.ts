@@ -81,7 +81,7 @@ export const pl: PolishTranslation<typeof en> = {
     next: {
       reflected: 'Krok 1 z 3: zmierz lub potwierdź temperaturę odbitą.',
       surface: 'Krok 2 z 3: wybierz obszar na odkrytej powierzchni.',
-      truth: 'Krok 3 z 3: podaj rzeczywistą temperaturę powierzchni.',
+      trueTemperature: 'Krok 3 z 3: podaj rzeczywistą temperaturę powierzchni.',
     },
     refusals: {
       outOfRange: 'Część obszaru jest poza zakresem. Przesuń go lub zmniejsz.',
