@@ -6,6 +6,7 @@ const shared = {
 
 module.exports = {
   testTimeout: 30_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,

@@ -1,7 +1,8 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { RecordingBanner } from '../components/instrument/RecordingBanner';
 import { layout } from '../components/theme/layout';
 import { colours } from '../components/theme/tokens';
 import { useStores } from '../hooks/useStores';
@@ -23,11 +24,31 @@ import { VideoScreen } from './Video/VideoScreen';
 const Stack = createStackNavigator<Routes>();
 const THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colours.canvas } };
 
+const LIVE_ROUTES: readonly string[] = ['LiveView', 'Analysis'];
+
+function renderScreenLayout({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <>
+      {!LIVE_ROUTES.includes(route.name) && <RecordingBanner />}
+      {children}
+    </>
+  );
+}
+
 export function Navigator(): ReactNode {
   const connected = useStore(useStores().connection, ({ device }) => device !== null);
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false, cardStyle: layout.fill }}
+      >
         <Stack.Screen name="Connect" component={ConnectScreen} />
         {/* Disconnecting removes only these two routes from the navigation stack. */}
         {connected && (

@@ -28,7 +28,7 @@ interface AlbumActions extends Pick<
   /** Throws `capture/missing`. */
   getCapture(id: string): Capture;
   savePhoto(scene: Scene, device: CaptureDevice, createdAt: Date): Promise<Capture>;
-  finishCapture(id: string): Promise<Capture>;
+  finishCapture: CaptureRepository['finishCapture'];
   editCapture(id: string, edits: Partial<CaptureEdits>): Promise<Capture>;
   saveCopy(id: string, edits: CaptureEdits): Promise<Capture>;
   remove(id: string): Promise<void>;
@@ -96,7 +96,7 @@ export function createAlbumStore(repository: CaptureRepository, notices: Notices
       return saveAndList(() => repository.finishCapture(id));
     },
 
-    finishCapture: (id) => saveAndList(() => repository.finishCapture(id)),
+    finishCapture: (id, finalLook) => saveAndList(() => repository.finishCapture(id, finalLook)),
     editCapture: (id, edits) => saveAndList(() => repository.editCapture(getCapture(id), edits)),
     saveCopy: (id, edits) => saveAndList(() => repository.copyPhoto(getCapture(id), edits)),
 

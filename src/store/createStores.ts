@@ -45,6 +45,7 @@ export async function createStores(services: Services, pictures: PictureMaker): 
     notices,
     pictures,
     findCapture: (id) => album.findCapture(id),
+    confirmStopRecording: () => recording.confirmStop(),
     readScene: (capture) => album.readScene(capture),
   });
   const captures = createCaptureRepository({
@@ -55,11 +56,12 @@ export async function createStores(services: Services, pictures: PictureMaker): 
       pictures.jpeg(scene, settings.getState().format, pictureSize(scene, PREVIEW_LONG_EDGE)),
   });
   const album: AlbumStore = createAlbumStore(captures, notices);
-  const recording = createRecordingStore(services, {
+  const recording: RecordingStore = createRecordingStore(services, {
     album,
     connection,
     instrument: live.instrument,
     notices,
+    settings,
   });
   limitSuperResolution(live.instrument, recording, notices);
   const liveCurves = createLiveCurvesStore(services, live.instrument, connection);

@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import { sum } from 'd3-array';
 import { format as formatDate } from 'date-fns/format';
 import { findUniqueFileName, createExportPath } from '../utils/export/exportPaths';
 import { writeMp4 } from '../utils/export/writeMp4';
@@ -12,7 +11,6 @@ import { encodeWorkbook, type Sheet } from '../utils/formats/workbook/Workbook';
 import type { PictureMaker } from '../utils/imaging/PictureMaker';
 import type { Scene } from '../utils/imaging/Scene';
 import { pictureSize } from '../utils/imaging/viewport';
-import { AppError } from '../utils/ports/AppError';
 import { reportProgress, type Progress } from '../utils/ports/Progress';
 import type { Services } from '../utils/ports/Services';
 import { CAPTURES_DIRECTORY } from '../utils/storage/capturePaths';
@@ -41,8 +39,6 @@ const MIME_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 const PICTURE_LONG_EDGE = 1280;
-/** SheetJS blocks the thread, and the camera's queue then drops frames. This fits the live 10-minute window. */
-const MAX_CELLS_WHILE_RECORDING = 20_000;
 
 interface ExportFile {
   readonly baseName: string;
@@ -70,13 +66,6 @@ export function createExporter(
   const getCurrentBaseName = (): string => `thermal_${formatDate(phone.now(), 'yyyyMMdd_HHmm')}`;
 
   function exportWorkbook(sheets: Sheet[]): ExportFile {
-    const cellCount = sum(
-      sheets.flatMap(({ rows }) => rows),
-      (row) => row.length,
-    );
-    if (recording.getState().running && cellCount > MAX_CELLS_WHILE_RECORDING) {
-      throw new AppError('recording/export-too-large');
-    }
     return { baseName: getCurrentBaseName(), extension: 'xlsx', content: encodeWorkbook(sheets) };
   }
 
@@ -146,6 +135,7 @@ export function createExporter(
       // Not awaited: the promise resolves only when the user returns from the target app.
       sharing.share(path, MIME_TYPES[extension]).catch(notices.showError);
     }
+    if (!(await recording.confirmStop())) return;
     await notices.runTask(settings.getState().format.t('album.preparing'), writeAndShare, {
       cancellable: true,
     });

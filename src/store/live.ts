@@ -93,12 +93,12 @@ export function createLiveStore({ device, phone }: Services, connection: Connect
     ...store,
     instrument,
     startPreview() {
-      const allowSleep = phone.keepAwake();
+      const releaseWakeLock = phone.keepAwake();
       previewCount++;
       showLatestFrame();
       return () => {
         previewCount--;
-        allowSleep();
+        releaseWakeLock();
       };
     },
   };

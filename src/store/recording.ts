@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { Capture } from '../utils/formats/Capture';
 import { createCaptureHeader } from '../utils/formats/createCaptureHeader';
 import { getFrameLength } from '../utils/formats/rawFile';
 import { composeScene } from '../utils/imaging/Scene';
@@ -10,6 +11,7 @@ import type { AlbumStore } from './album';
 import type { ConnectionStore } from './connection';
 import type { Instrument } from './instrument';
 import type { NoticesStore, FormatMessage } from './notices';
+import type { SettingsStore } from './settings';
 import type { Store } from './Store';
 
 interface RecordingStatus {
@@ -20,10 +22,13 @@ interface RecordingStatus {
   readonly minutesLeft: number;
 }
 
-/** Both methods display their result as a toast and never reject. */
+/** All methods display their result as a toast and never reject. */
 interface RecordingActions {
   start(kind: RecordingKind): Promise<void>;
-  stop(): Promise<void>;
+  /** Resolves to the saved capture, or null if none was saved. */
+  stop(): Promise<Capture | null>;
+  /** Call before opening another app, which backgrounds this one. Resolves to false if the user keeps recording. */
+  confirmStop(): Promise<boolean>;
 }
 
 export type RecordingStore = Store<{ readonly running: RecordingStatus | null }, RecordingActions>;
@@ -45,6 +50,7 @@ interface Dependencies {
   readonly connection: ConnectionStore;
   readonly instrument: Instrument;
   readonly notices: NoticesStore;
+  readonly settings: SettingsStore;
 }
 
 const RECORDING_LIMITS = {
@@ -52,26 +58,30 @@ const RECORDING_LIMITS = {
   log: { maxDurationMs: 180 * 60_000, framesPerMinute: 60 },
 };
 const RESERVE_BYTES = 200e6;
+/** Record replaces the Stop button, so a double tap on Stop would start a new recording. */
+const RESTART_DEBOUNCE_MS = 500;
 
 export function createRecordingStore(
   { device, files, phone }: Services,
   dependencies: Dependencies,
 ): RecordingStore {
-  const { album, connection, instrument, notices } = dependencies;
+  const { album, connection, instrument, notices, settings } = dependencies;
   const store = createStore<{ running: RecordingStatus | null }>(() => ({ running: null }));
   const updateStatus = (changes: Partial<RecordingStatus>): void =>
     store.setState(({ running }) => ({ running: running && { ...running, ...changes } }));
   let session: Session | null = null;
+  let stoppedAtMs = -Infinity;
 
-  async function start(kind: RecordingKind): Promise<void> {
+  async function startRecording(kind: RecordingKind): Promise<void> {
+    if (Math.abs(phone.now().getTime() - stoppedAtMs) < RESTART_DEBOUNCE_MS) return;
     const freeBytes = await files.freeBytes();
-    const shown = instrument.getScene();
+    const currentScene = instrument.getScene();
     const info = connection.getState().device;
     if (session) return;
     if (freeBytes < RESERVE_BYTES) throw new AppError('recording/no-space');
-    if (shown?.frame.status !== 'live' || !info) throw new AppError('recording/not-live');
+    if (currentScene?.frame.status !== 'live' || !info) throw new AppError('recording/not-live');
 
-    const scene = composeScene({ ...shown, ...instrument.getState() }, shown);
+    const scene = composeScene({ ...currentScene, ...instrument.getState() }, currentScene);
     const { id, writer } = album.beginCapture(createCaptureHeader(kind, scene, info, phone.now()));
     const getMinutesLeft = (bytes: number): number =>
       Math.floor((bytes - RESERVE_BYTES) / (getFrameLength(info) * RECORDING_LIMITS[kind].framesPerMinute));
@@ -89,10 +99,12 @@ export function createRecordingStore(
     store.setState({ running: { kind, elapsedMs: 0, minutesLeft: getMinutesLeft(freeBytes) } });
   }
 
-  async function finishRecording(interruption?: Interruption): Promise<void> {
-    if (!session) return;
+  async function finishRecording(interruption?: Interruption): Promise<Capture | null> {
+    if (!session) return null;
     const { id, kind, writer, releaseWakeLock } = session;
     session = null;
+    stoppedAtMs = phone.now().getTime();
+    const { look } = instrument.getState();
     releaseWakeLock();
     instrument.setLocked(false);
     store.setState({ running: null });
@@ -100,16 +112,22 @@ export function createRecordingStore(
     await writer.close();
     const reason = writer.getWriteError() ? 'writeError' : interruption;
     try {
-      const { durationMs } = await album.finishCapture(id);
-      const saved: FormatMessage = ({ t, duration }) =>
-        t(`recording.saved.${kind}`, { duration: duration(durationMs) });
-      if (reason)
-        notices.showWarning((format) => `${format.t(`recording.stopped.${reason}`)} ${saved(format)}`);
-      else notices.showInfo(saved);
+      const capture = await album.finishCapture(id, look);
+      const formatSavedMessage: FormatMessage = ({ t, duration }) =>
+        t(`recording.saved.${kind}`, { duration: duration(capture.durationMs) });
+      if (reason) {
+        notices.showWarning(
+          (format) => `${format.t(`recording.stopped.${reason}`)} ${formatSavedMessage(format)}`,
+        );
+      } else {
+        notices.showInfo(formatSavedMessage);
+      }
+      return capture;
     } catch (error) {
       notices.showWarning(
         (format) => `${format.error(writer.getWriteError() ?? error)} ${format.t('recording.recoverLater')}`,
       );
+      return null;
     }
   }
 
@@ -125,9 +143,14 @@ export function createRecordingStore(
   device.onFrame((frame) => {
     if (!session) return;
     const elapsedMs = Math.floor((frame.tsMs - session.firstTsMs) / 1000) * 1000;
-    if (session.writer.getWriteError()) return void finishRecording('writeError');
-    if (elapsedMs >= RECORDING_LIMITS[session.kind].maxDurationMs)
-      return void finishRecording(`${session.kind}Limit`);
+    if (session.writer.getWriteError()) {
+      void finishRecording('writeError');
+      return;
+    }
+    if (elapsedMs >= RECORDING_LIMITS[session.kind].maxDurationMs) {
+      void finishRecording(`${session.kind}Limit`);
+      return;
+    }
     session.recorder.addFrame(frame);
     if (elapsedMs === store.getState().running?.elapsedMs) return;
     updateStatus({ elapsedMs });
@@ -140,5 +163,21 @@ export function createRecordingStore(
     if (!inForeground) void finishRecording('background');
   });
 
-  return { ...store, start: (kind) => start(kind).catch(notices.showError), stop: () => finishRecording() };
+  return {
+    ...store,
+    start: (kind) => startRecording(kind).catch(notices.showError),
+    stop: () => finishRecording(),
+
+    async confirmStop() {
+      if (!session) return true;
+      const { t } = settings.getState().format;
+      const confirmed = await notices.requestConfirmation({
+        title: t('recording.confirmStop.title'),
+        message: t('recording.confirmStop.message'),
+        confirm: t('recording.stop'),
+      });
+      if (confirmed) await finishRecording();
+      return confirmed;
+    },
+  };
 }

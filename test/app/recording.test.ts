@@ -48,6 +48,30 @@ test('recovery ignores the zero-filled blocks that a power loss leaves', async (
   expect(await listSampleSeconds(restarted, video)).toEqual([0, 1, 2]);
 });
 
+test('an interrupted recording is listed even while the disk is still full', async () => {
+  const { environment } = await startTwoSecondVideo();
+  environment.faults.failWrites(() => true, 'storage/full');
+  const restarted = await startApp({ environment });
+  expect(await countFrames(restarted, listCaptures(restarted)[0])).toBe(51);
+});
+
+test.each([
+  { delayMs: 150, expectedRunning: false },
+  { delayMs: 1000, expectedRunning: true },
+])('Record $delayMs ms after Stop gives running = $expectedRunning', async ({ delayMs, expectedRunning }) => {
+  const app = await startTwoSecondVideo();
+  await stopRecording(app);
+  app.clock.nowMs += delayMs;
+  await startRecording(app);
+  expect(app.recording.getState().running !== null).toBe(expectedRunning);
+});
+
+test('a video is saved with the palette that was selected last', async () => {
+  const app = await startTwoSecondVideo();
+  app.instrument.setLook({ palette: 'arctic' });
+  expect((await stopRecording(app)).look.palette).toBe('arctic');
+});
+
 test('going to the background stops and saves', async () => {
   const app = await startTwoSecondVideo();
   app.phone.setForeground(false);

@@ -1,3 +1,4 @@
+import { formatDeletionWarning } from '../../src/store/reports/formatDeletionWarning';
 import { checkOutdated } from '../../src/utils/formats/report/Report';
 import {
   answerDialogs,
@@ -33,6 +34,17 @@ test('editing a capture marks its report’s PDF as outdated', async () => {
   expect(checkOutdated(getReport(), app.album.findCapture).pdf).toBe(false);
   await editPhoto();
   expect(checkOutdated(getReport(), app.album.findCapture).pdf).toBe(true);
+});
+
+test('tagging a capture keeps its report’s PDF current', async () => {
+  await runAction('print');
+  await app.album.editCapture(photo.id, { tags: ['Roof'] });
+  expect(checkOutdated(getReport(), app.album.findCapture).pdf).toBe(false);
+});
+
+test('the deletion warning for a capture counts an unsaved draft', () => {
+  app.reportDrafts.beginDraft([photo.id]);
+  expect(formatDeletionWarning(app, [photo.id])).toContain('removed from 2 reports');
 });
 
 test('sharing an outdated report prints it again first', async () => {
@@ -152,7 +164,7 @@ describe('with every dialog confirmed', () => {
 
   test('the deletion warning for a capture mentions the uploaded copy', async () => {
     await runAction('upload');
-    expect(app.reports.formatDeletionWarning([photo.id])).toMatch(/removed from 1 report\. An uploaded copy/);
+    expect(formatDeletionWarning(app, [photo.id])).toMatch(/removed from 1 report\. An uploaded copy/);
   });
 
   test('deleting a report removes an upload whose response was lost', async () => {

@@ -1,5 +1,12 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { capturePhoto, getToastText, startRecording, stopRecording } from './support/actions';
+import {
+  answerDialogs,
+  capturePhoto,
+  getToastText,
+  listCaptures,
+  startRecording,
+  stopRecording,
+} from './support/actions';
 import { HOT_RAW } from './support/FakeCamera';
 import { createEnvironment, restartApp, startApp } from './support/startApp';
 
@@ -55,6 +62,29 @@ test('a cancelled export shares nothing and reports no error', async () => {
   addFrame.mockImplementation(async () => app.notices.getState().task.cancel());
   await app.exporter.shareCaptures([video]);
   expect([app.sharedPaths, getToastText(app)]).toEqual([[], null]);
+});
+
+describe('sharing during a recording', () => {
+  async function sharePhotoWhileRecording(confirmed) {
+    const app = await startApp();
+    const photo = await capturePhoto(app);
+    await startRecording(app, 'log');
+    answerDialogs(app, confirmed);
+    await app.exporter.shareCaptures([photo]);
+    return app;
+  }
+
+  test('keeps recording and shares nothing if declined', async () => {
+    const app = await sharePhotoWhileRecording(false);
+    expect(app.recording.getState().running).not.toBeNull();
+    expect(app.sharedPaths).toEqual([]);
+  });
+
+  test('saves the recording and shares if confirmed', async () => {
+    const app = await sharePhotoWhileRecording(true);
+    expect(listCaptures(app)[0].kind).toBe('log');
+    expect(app.sharedPaths).toHaveLength(1);
+  });
 });
 
 test('multiple captures are shared as one ZIP with unique entry names', async () => {

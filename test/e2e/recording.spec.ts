@@ -74,7 +74,8 @@ test('a log exports the digits that playback shows', async ({ app }) => {
   await app.openWithManualClock('scene=floor');
   await app.clickButtons('Curve');
   await recordSeconds(app, 'Start log', 12);
-  await app.clickButtons('Stop', 'Videos and logs', /^Log 0:12/);
+  await app.clickButtons('Stop');
+  await expect(app.getHeading('Log 0:12')).toBeVisible();
   await expect(app.getByTestId('curve-cursor')).toHaveText('0:00');
   const displayed = await Promise.all(
     ['min', 'max', 'avg'].map((name) => app.getByTestId(`curve-${name}`).textContent()),
@@ -83,6 +84,21 @@ test('a log exports the digits that playback shows', async ({ app }) => {
   const workbook = await readWorkbook((await app.downloadFile('Export to Excel')).bytes);
 
   expect(workbook['Whole picture'][1]).toEqual([0, ...displayed.map(parseTemperature)]);
+});
+
+test('the curve readings turn to dashes when the stream stalls', async ({ app }) => {
+  await app.openLiveView();
+  await app.clickButtons('Curve');
+  await expect(app.getByTestId('curve-max')).toContainText('°C');
+  await app.callCamera('stall');
+  await expect(app.getByTestId('curve-max')).toHaveText('– –');
+});
+
+test('a recording can be stopped from the Album', async ({ app }) => {
+  await app.openWithManualClock();
+  await recordSeconds(app, 'Record', 2);
+  await app.clickButtons('Album', 'Stop');
+  await expect(app.getByTestId('capture')).toHaveText('Video 0:02');
 });
 
 test('a video is shared as an H.264 MP4 of the recorded duration', async ({ app, page }) => {

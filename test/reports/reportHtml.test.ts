@@ -40,7 +40,7 @@ test('an item’s page has its conditions, regions and comment', () => {
     'Emissivity ε 0.95 Distance 1.0 m Reflected temperature 20.0 °C Air temperature 20.0 °C Relative humidity 50 %',
   );
   expect(page).toContain('B2 Fuse 0.95 103.7 °C ±2.5 103.7 °C ±2.5 103.7 °C ±2.5 Comment Loose');
-  expect(page).toContain('First frame of a video');
+  expect(page).toContain('First frame of a recording');
 });
 
 test('field fault: a difference gains 32', () => {

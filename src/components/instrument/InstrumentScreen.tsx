@@ -23,26 +23,26 @@ export function InstrumentScreen({
   ...screen
 }: Props): ReactNode {
   const [sheets, setSheets] = useState<readonly SheetRoute[]>([]);
-  const open = (route: SheetRoute): void => setSheets((stack) => [route, ...stack]);
+  const openSheet = (route: SheetRoute): void => setSheets((stack) => [route, ...stack]);
   const sheet = sheets.length > 0 && (
     <InstrumentSheet
       route={sheets[0]}
       instrument={instrument}
-      openSheet={open}
+      openSheet={openSheet}
       onClose={() => setSheets(sheets.slice(1))}
       closeAll={() => setSheets([])}
     />
   );
   return (
     <Screen {...screen} overlay={sheet || overlay}>
-      <Readouts instrument={instrument} onPress={(readout) => open({ name: 'reading', readout })} />
+      <Readouts instrument={instrument} onPress={(readout) => openSheet({ name: 'reading', readout })} />
       {/* On Android, Gesture Handler passes touches through a sheet's transparent backdrop. */}
       <ThermalPicture editable={!sheet && !overlay} instrument={instrument}>
         {pictureOverlay}
-        <RegionBar instrument={instrument} onOpen={(regionId) => open({ name: 'region', regionId })} />
+        <RegionBar instrument={instrument} onOpen={(regionId) => openSheet({ name: 'region', regionId })} />
       </ThermalPicture>
-      <ConditionsBar instrument={instrument} onPress={() => open({ name: 'conditions' })} />
-      <Toolbar instrument={instrument} openSheet={open} />
+      <ConditionsBar instrument={instrument} onPress={() => openSheet({ name: 'conditions' })} />
+      <Toolbar instrument={instrument} openSheet={openSheet} />
       {children}
     </Screen>
   );

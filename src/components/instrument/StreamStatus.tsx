@@ -12,12 +12,12 @@ import { useStores } from '../../hooks/useStores';
 export function StreamStatus(): ReactNode {
   const { live, connection } = useStores();
   const { t } = useFormatter();
-  const silent = useStore(live, (state) => state.timedOut);
+  const timedOut = useStore(live, (state) => state.timedOut);
   const frameStatus = useStore(
     live.instrument,
     ({ readoutScene }) => readoutScene?.frame.status ?? 'starting',
   );
-  const status = silent ? 'silent' : frameStatus;
+  const status = timedOut ? 'silent' : frameStatus;
   if (status === 'live') return null;
 
   return (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -17,12 +18,20 @@ import { formatTimestamp } from '../../utils/formats/createCaptureHeader';
 import { RecordingsSheet } from './RecordingsSheet';
 
 export function AnalysisScreen(): ReactNode {
+  const navigation = useNavigation();
   const { connection, exporter, liveCurves, recording } = useStores();
   const { t } = useFormatter();
   const instrument = useLiveInstrument();
   const { curves, second, startedAt } = useStore(liveCurves);
   const running = useStore(recording, (state) => state.running !== null);
+  const stale = useStore(instrument, ({ readoutScene }) => readoutScene?.frame.status !== 'live');
   const [listOpen, setListOpen] = useState(false);
+
+  /** Opens the saved recording, because this screen's export covers only the last 10 minutes. */
+  async function stopAndOpenRecording(): Promise<void> {
+    const capture = await recording.stop();
+    if (capture && navigation.isFocused()) navigation.navigate('Playback', { captureId: capture.id });
+  }
 
   function exportCurves(): void {
     const { device } = connection.getState();
@@ -50,7 +59,7 @@ export function AnalysisScreen(): ReactNode {
             fill
             icon={FileSpreadsheet}
             label={t('album.share.excel')}
-            disabled={curves.every(({ samples }) => samples.length === 0)}
+            disabled={running || curves.every(({ samples }) => samples.length === 0)}
             onPress={exportCurves}
           />
           {running ? (
@@ -59,7 +68,7 @@ export function AnalysisScreen(): ReactNode {
               kind="danger"
               icon={CircleStop}
               label={t('recording.stop')}
-              onPress={recording.stop}
+              onPress={stopAndOpenRecording}
             />
           ) : (
             <Button
@@ -74,7 +83,7 @@ export function AnalysisScreen(): ReactNode {
       }
       overlay={listOpen && <RecordingsSheet onClose={() => setListOpen(false)} />}
     >
-      <Curves curves={curves} lastSecond={second} />
+      <Curves curves={curves} lastSecond={second} stale={stale} />
     </AnalysisLayout>
   );
 }

@@ -32,7 +32,7 @@ const TOOLS = {
 
 const SERVER_TOOLS = { local: 'upload', uploading: 'upload', uploaded: 'copyLink', failed: 'retry' } as const;
 
-export function ReportRow({ report, captureOf }: { report: Report; captureOf: FindCapture }): ReactNode {
+export function ReportRow({ report, findCapture }: { report: Report; findCapture: FindCapture }): ReactNode {
   const navigation = useNavigation();
   const format = useFormatter();
   const { t } = format;
@@ -40,7 +40,7 @@ export function ReportRow({ report, captureOf }: { report: Report; captureOf: Fi
   const { id, title, uploadState } = report;
   const job = useStore(reportJobs, (jobs) => jobs[id]);
   const hasDraft = useStore(reportDrafts, ({ drafts }) => drafts.some((draft) => draft.id === id));
-  const outdated = checkOutdated(report, captureOf);
+  const outdated = checkOutdated(report, findCapture);
   const serverTool = uploadState === 'uploaded' && outdated.upload ? 'upload' : SERVER_TOOLS[uploadState];
 
   return (

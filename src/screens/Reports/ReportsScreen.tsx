@@ -39,7 +39,7 @@ function ReportList(): ReactNode {
       ) : (
         <FlatList
           data={reports}
-          renderItem={({ item }) => <ReportRow report={item} captureOf={(id) => captures.get(id)} />}
+          renderItem={({ item }) => <ReportRow report={item} findCapture={(id) => captures.get(id)} />}
         />
       )}
     </>
@@ -50,7 +50,7 @@ export function ReportsScreen(): ReactNode {
   const navigation = useNavigation();
   const { t } = useFormatter();
   const { reportDrafts } = useStores();
-  const begunId = useStore(reportDrafts, reportDrafts.getUnsavedReportId);
+  const unsavedReportId = useStore(reportDrafts, reportDrafts.getUnsavedReportId);
 
   return (
     <Screen
@@ -60,10 +60,10 @@ export function ReportsScreen(): ReactNode {
         <Button
           fill
           kind="primary"
-          icon={begunId ? FilePen : Plus}
-          label={t(begunId ? 'reports.list.continueDraft' : 'reports.newReport')}
+          icon={unsavedReportId ? FilePen : Plus}
+          label={t(unsavedReportId ? 'reports.list.continueDraft' : 'reports.newReport')}
           onPress={() =>
-            navigation.navigate('ReportBuilder', { reportId: begunId ?? reportDrafts.beginDraft([]) })
+            navigation.navigate('ReportBuilder', { reportId: unsavedReportId ?? reportDrafts.beginDraft([]) })
           }
         />
       }

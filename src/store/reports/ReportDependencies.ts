@@ -12,5 +12,6 @@ export interface ReportDependencies {
   readonly notices: NoticesStore;
   readonly pictures: PictureMaker;
   readonly findCapture: FindCapture;
+  readonly confirmStopRecording: () => Promise<boolean>;
   readonly readScene: (capture: Capture) => Promise<Scene>;
 }

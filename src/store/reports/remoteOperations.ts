@@ -11,7 +11,7 @@ import type { ReportsStore } from './reports';
 export function createRemoteOperations(
   { services, settings, notices, findCapture }: ReportDependencies,
   reports: ReportsStore,
-  currentPdf: EnsurePdf,
+  ensurePdf: EnsurePdf,
 ): Record<'upload' | 'copyLink' | 'removeUpload', ReportOperation> {
   const { files, network, phone, reportService } = services;
   const installs = createInstallRepository(services);
@@ -58,7 +58,7 @@ export function createRemoteOperations(
     const server = await requireServer();
     const install = await findOrCreateInstall();
     if (!install) return;
-    const { path, contentVersion } = await currentPdf(id, reportStep);
+    const { path, contentVersion } = await ensurePdf(id, reportStep);
     const pdf = await files.read(path);
 
     reportStep('uploading', 0);

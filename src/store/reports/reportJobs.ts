@@ -22,23 +22,27 @@ export function createReportJobsStore(
   dependencies: ReportDependencies,
   reports: ReportsStore,
 ): ReportJobsStore {
-  const { services, settings, notices } = dependencies;
+  const { services, settings, notices, confirmStopRecording } = dependencies;
   const store = createStore<JobsState>(() => ({}));
-  const currentPdf = createPdfBuilder(dependencies, reports);
-  const { upload, copyLink, removeUpload } = createRemoteOperations(dependencies, reports, currentPdf);
+  const ensurePdf = createPdfBuilder(dependencies, reports);
+  const { upload, copyLink, removeUpload } = createRemoteOperations(dependencies, reports, ensurePdf);
   const lastQueued = new Map<string, { action: ReportAction; completion: Promise<void> }>();
 
   /** Does not await `openExternally`, which resolves only when the user returns to the app. */
-  const createHandoffOperation =
-    (openExternally: (path: string) => Promise<void>): ReportOperation =>
-    async (id, reportStep) => {
-      openExternally((await currentPdf(id, reportStep)).path).catch(notices.showError);
+  function createHandoffOperation(openExternally: (path: string) => Promise<void>): ReportOperation {
+    return async (id, reportStep) => {
+      if (!(await confirmStopRecording())) return;
+      const { path } = await ensurePdf(id, reportStep);
+      openExternally(path).catch(notices.showError);
     };
+  }
 
   const operations: Record<ReportAction, ReportOperation> = {
     upload,
     copyLink,
-    print: async (id, reportStep) => void (await currentPdf(id, reportStep)),
+    async print(id, reportStep) {
+      await ensurePdf(id, reportStep);
+    },
     open: createHandoffOperation((path) => services.pdfViewer.open(path)),
     share: createHandoffOperation((path) => services.sharing.share(path, 'application/pdf')),
 

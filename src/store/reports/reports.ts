@@ -31,8 +31,6 @@ interface ReportsActions {
   /** Deletes the local report only. */
   removeReport(id: string): Promise<void>;
   removeCapture(captureId: string): Promise<void>;
-  /** Describes how deleting `captureIds` affects reports. Empty if no report contains them. */
-  formatDeletionWarning(captureIds: readonly string[]): string;
 }
 
 export type ReportsStore = Store<ReportsState, ReportsActions>;
@@ -52,7 +50,7 @@ function hasSameText(a: ReportText, b: ReportText): boolean {
 }
 
 export function createReportsStore(
-  { services, settings }: ReportDependencies,
+  { services }: ReportDependencies,
   onRemove: (id: string) => Promise<void>,
 ): ReportsStore {
   const { files, records, phone } = services;
@@ -70,10 +68,8 @@ export function createReportsStore(
     store.getState().reports.find((report) => report.id === id);
   const excludeReport = (id: string): Report[] =>
     store.getState().reports.filter((report) => report.id !== id);
-  const findReportsContaining = (captureIds: readonly string[]): Report[] =>
-    store
-      .getState()
-      .reports.filter(({ items }) => items.some(({ captureId }) => captureIds.includes(captureId)));
+  const findReportsContaining = (captureId: string): Report[] =>
+    store.getState().reports.filter(({ items }) => items.some((item) => item.captureId === captureId));
 
   function getReport(id: string): Report {
     const report = findReport(id);
@@ -146,7 +142,7 @@ export function createReportsStore(
       // Throwing keeps the capture's tombstone, so the next start replays the deletion.
       const { loadError } = store.getState();
       if (loadError) throw loadError;
-      for (const { id } of findReportsContaining([captureId])) {
+      for (const { id } of findReportsContaining(captureId)) {
         // The PDF still contains the deleted capture's image.
         await files.remove(getPdfDirectory(id));
         await saveReport(() => {
@@ -155,16 +151,6 @@ export function createReportsStore(
           return { ...report, items, pdf: null, revision: report.revision + 1 };
         });
       }
-    },
-
-    formatDeletionWarning(captureIds) {
-      const { t } = settings.getState().format;
-      const affected = findReportsContaining(captureIds);
-      if (affected.length === 0) return '';
-      const warning = t('reports.inUse.removed', { count: affected.length });
-      return affected.some(({ remoteKey }) => remoteKey)
-        ? `${warning} ${t('reports.inUse.uploaded')}`
-        : warning;
     },
   };
 }

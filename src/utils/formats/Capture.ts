@@ -36,7 +36,7 @@ const headerSchema = z
 
 const captureSchema = headerSchema.safeExtend({
   id: z.string(),
-  /** Incremented on every edit. */
+  /** Incremented when `setup`, `look` or `span` changes. */
   revision: z.int(),
   durationMs: z.number(),
   note: z.string(),

@@ -1,5 +1,6 @@
 import { CAPTURE_FORMAT, type Capture, type CaptureEdits, type CaptureHeader } from '../formats/Capture';
 import { decodeCurves } from '../formats/sampleFile';
+import type { Look } from '../imaging/Look';
 import type { Scene } from '../imaging/Scene';
 import { asAppError } from '../ports/AppError';
 import type { Services } from '../ports/Services';
@@ -17,7 +18,8 @@ export interface CaptureRepository {
   load(): Promise<{ captures: Capture[]; recoveredCount: number; unreadable: UnreadableRecord[] }>;
   /** Close the writer, then call `finishCapture` to create the record. */
   beginCapture(header: CaptureHeader): { id: string; writer: CaptureWriter };
-  finishCapture(id: string): Promise<Capture>;
+  /** `finalLook` replaces the display settings that the capture started with. */
+  finishCapture(id: string, finalLook?: Look): Promise<Capture>;
   editCapture(capture: Capture, edits: Partial<CaptureEdits>): Promise<Capture>;
   /** The copy gets byte-identical duplicates of the data files. */
   copyPhoto(photo: Capture, edits: CaptureEdits): Promise<Capture>;
@@ -31,8 +33,17 @@ export interface CaptureRepository {
 
 interface Dependencies extends Pick<Services, 'files' | 'records'> {
   readonly newId: () => string;
-  readonly drawPreview: (readScene: Scene) => Uint8Array;
+  readonly drawPreview: (scene: Scene) => Uint8Array;
   readonly onRemove?: (id: string) => Promise<void>;
+}
+
+/** Builds a record from the raw file alone. Used for photos, recordings and crash recovery. */
+function createRecord(id: string, { header, durationMs }: CaptureReader): Capture {
+  return { ...header, id, revision: 1, durationMs, note: '', tags: [] };
+}
+
+function serializeImageSettings({ setup, look, span }: Capture): string {
+  return JSON.stringify([setup, look, span]);
 }
 
 export function createCaptureRepository(dependencies: Dependencies): CaptureRepository {
@@ -54,17 +65,14 @@ export function createCaptureRepository(dependencies: Dependencies): CaptureRepo
     return capture;
   }
 
-  /** Builds the record from the raw file. Used for photos, recordings and crash recovery. */
-  async function finishCapture(id: string): Promise<Capture> {
+  async function recoverCapture(id: string): Promise<Capture> {
     const reader = await openReader({ id });
-    return commitCapture(
-      { ...reader.header, id, revision: 1, durationMs: reader.durationMs, note: '', tags: [] },
-      reader,
-    );
+    const capture = createRecord(id, reader);
+    // On a full disk, list it without a stored record so that it can be opened or deleted.
+    return commitCapture(capture, reader).catch(() => capture);
   }
 
   return {
-    finishCapture,
     openReader,
     remove: captureRecords.remove,
 
@@ -73,7 +81,7 @@ export function createCaptureRepository(dependencies: Dependencies): CaptureRepo
       const recovered: Capture[] = [];
       for (const id of orphanIds.filter((orphanId) => !activeIds.has(orphanId))) {
         try {
-          recovered.push(await finishCapture(id));
+          recovered.push(await recoverCapture(id));
         } catch (error) {
           const { code } = asAppError(error);
           const record: UnreadableRecord = { id, problem: code === 'capture/newer' ? 'newer' : 'damaged' };
@@ -93,11 +101,21 @@ export function createCaptureRepository(dependencies: Dependencies): CaptureRepo
       return { id, writer: createCaptureWriter(files, id, header) };
     },
 
+    async finishCapture(id, finalLook) {
+      const reader = await openReader({ id });
+      const capture = createRecord(id, reader);
+      const look = finalLook ?? capture.look;
+      return commitCapture({ ...capture, look, span: look.lockedSpan ?? capture.span }, reader);
+    },
+
     async editCapture(capture, edits) {
-      const edited = await commitCapture(
-        { ...capture, ...edits, revision: capture.revision + 1 },
-        await openReader(capture),
-      );
+      const edited = { ...capture, ...edits };
+      if (serializeImageSettings(edited) === serializeImageSettings(capture)) {
+        await captureRecords.save(edited);
+        return edited;
+      }
+      edited.revision += 1;
+      await commitCapture(edited, await openReader(capture));
       // The edit is committed. If removal fails, the old preview is deleted with its capture.
       await files.remove(getPreviewPath(capture)).catch(() => {});
       return edited;
@@ -118,12 +136,9 @@ export function createCaptureRepository(dependencies: Dependencies): CaptureRepo
     readScene: async (capture) => readFirstScene(capture, await openReader(capture)),
 
     async readCurves({ id, setup, durationMs }) {
-      const readCurves = decodeCurves(
-        await readOptionalFile(files, getDataPath(id, 'samples')),
-        setup.regions,
-      );
+      const curves = decodeCurves(await readOptionalFile(files, getDataPath(id, 'samples')), setup.regions);
       // After a crash, samples can extend past the last complete frame or end in zero-filled rows.
-      return readCurves.map(({ region, samples }) => ({
+      return curves.map(({ region, samples }) => ({
         region,
         samples: samples.filter(({ second }, index) => second >= index && second * 1000 <= durationMs),
       }));

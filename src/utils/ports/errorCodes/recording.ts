@@ -1,6 +1,2 @@
 export type RecordingErrorCode =
-  | 'recording/not-live'
-  | 'recording/export-too-large'
-  | 'recording/no-space'
-  | 'video/encode-failed'
-  | 'video/play-failed';
+  'recording/not-live' | 'recording/no-space' | 'video/encode-failed' | 'video/play-failed';

@@ -7,14 +7,16 @@ export const de: Translation<typeof en> = {
       'Die MP4-Datei ließ sich nicht erstellen. Die Aufnahme ist sicher: „Analysieren“ spielt sie aus den Rohbildern ab.',
     'video/play-failed':
       'Die MP4-Datei ließ sich nicht abspielen. „Analysieren“ spielt die Aufnahme aus den Rohbildern ab.',
-    'recording/export-too-large':
-      'Beenden Sie zuerst die Aufnahme. Ein so großer Export würde eine Lücke darin hinterlassen.',
     'recording/not-live': 'Keine Aufnahme: Das Bild ist nicht live. Versuchen Sie es gleich noch einmal.',
     'recording/no-space':
       'Keine Aufnahme: Es sind weniger als 200\u00a0MB frei. Geben Sie zuerst Speicher frei.',
   },
   record: 'Video',
   stop: 'Stopp',
+  confirmStop: {
+    title: 'Aufzeichnung beenden?',
+    message: 'Das Öffnen einer anderen App beendet sie. Das bisher Aufgezeichnete wird zuerst gespeichert.',
+  },
   curve: 'Kurve',
   analysis: 'Analyse',
   startLog: 'Protokoll',

@@ -3,12 +3,15 @@ export const en = {
     'video/encode-failed':
       'The MP4 could not be made. The recording is safe: Analyse plays it from the raw frames.',
     'video/play-failed': 'The MP4 could not be played. Analyse plays the recording from the raw frames.',
-    'recording/export-too-large': 'Stop the recording first. An export this large would leave a gap in it.',
     'recording/not-live': 'Not recording: the picture is not live. Try again in a moment.',
     'recording/no-space': 'Not recording: less than 200\u00a0MB is free. Free some space first.',
   },
   record: 'Record',
   stop: 'Stop',
+  confirmStop: {
+    title: 'Stop the recording?',
+    message: 'Opening another app ends it. What has been recorded is saved first.',
+  },
   curve: 'Curve',
   analysis: 'Analysis',
   startLog: 'Start log',

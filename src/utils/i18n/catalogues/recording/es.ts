@@ -7,13 +7,15 @@ export const es: Translation<typeof en> = {
       'No se ha podido crear el MP4. La grabación está a salvo: Analizar la reproduce desde los datos originales.',
     'video/play-failed':
       'No se ha podido reproducir el MP4. Analizar reproduce la grabación desde los datos originales.',
-    'recording/export-too-large':
-      'Detén primero la grabación. Una exportación tan grande dejaría un hueco en ella.',
     'recording/not-live': 'No se graba: la imagen no está en directo. Prueba en un momento.',
     'recording/no-space': 'No se graba: quedan menos de 200\u00a0MB. Libera espacio primero.',
   },
   record: 'Grabar',
   stop: 'Parar',
+  confirmStop: {
+    title: '¿Parar la grabación?',
+    message: 'Abrir otra aplicación la termina. Lo grabado se guarda antes.',
+  },
   curve: 'Curva',
   analysis: 'Análisis',
   startLog: 'Registrar',

@@ -6,13 +6,16 @@ export const pl: PolishTranslation<typeof en> = {
     'video/encode-failed':
       'Nie udało się utworzyć pliku MP4. Nagranie jest bezpieczne: „Analizuj” odtworzy je z surowych klatek.',
     'video/play-failed': 'Nie udało się odtworzyć pliku MP4. „Analizuj” odtworzy nagranie z surowych klatek.',
-    'recording/export-too-large': 'Najpierw zatrzymaj nagrywanie. Tak duży eksport zostawiłby w nim lukę.',
     'recording/not-live': 'Nie rozpoczęto nagrywania: obraz nie jest na żywo. Spróbuj za chwilę.',
     'recording/no-space':
       'Nie rozpoczęto nagrywania: zostało mniej niż 200\u00a0MB. Najpierw zwolnij miejsce.',
   },
   record: 'Nagraj',
   stop: 'Stop',
+  confirmStop: {
+    title: 'Zatrzymać nagrywanie?',
+    message: 'Otwarcie innej aplikacji je kończy. Dotychczasowe nagranie zostanie najpierw zapisane.',
+  },
   curve: 'Wykres',
   analysis: 'Analiza',
   startLog: 'Rejestruj',

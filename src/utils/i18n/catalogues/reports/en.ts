@@ -111,7 +111,7 @@ export const en = {
     number: 'No.',
     taken: 'Taken',
     source: 'Source',
-    firstFrame: 'First frame of a video',
+    firstFrame: 'First frame of a recording',
     conditions: 'Conditions',
     emissivity: 'Emissivity ε',
     distance: 'Distance',
