@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -15,13 +15,18 @@ const TOAST_MS = { accent: 2500, warn: 7000, danger: 7000 };
 /** Positions the toast above Live View's three control rows, in dp. */
 const TOAST_BOTTOM = 208;
 
-function ToastView({ toast }: { toast: Toast }): ReactNode {
-  const { notices } = useStores();
+function ToastView({ toast }: { toast: Toast | null }): ReactNode {
+  const { notices, phone } = useStores();
   const format = useFormatter();
+  const [inForeground, setInForeground] = useState(true);
+  useEffect(() => phone.onForegroundChange(setInForeground), [phone]);
+  // The timeout runs only in the foreground, so the user sees why a recording stopped on returning.
   useEffect(() => {
+    if (!toast || !inForeground) return undefined;
     const timer = setTimeout(notices.dismissToast, TOAST_MS[toast.tone]);
     return () => clearTimeout(timer);
-  }, [notices, toast]);
+  }, [notices, toast, inForeground]);
+  if (!toast) return null;
   return (
     <View role="status" aria-live="polite" style={[styles.toast, { borderColor: colours[toast.tone] }]}>
       <Text>{toast.formatMessage(format)}</Text>
@@ -35,7 +40,7 @@ export function Notices(): ReactNode {
   const { toast, confirmation, task } = useStore(useStores().notices);
   return (
     <>
-      {toast && <ToastView toast={toast} />}
+      <ToastView toast={toast} />
       {task && (
         <Dialog title={task.title} onDismiss={() => task.cancel?.()}>
           {task.fraction === null ? (
