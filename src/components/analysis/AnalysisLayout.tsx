@@ -8,7 +8,7 @@ import { Screen } from '../ui/Screen';
 
 interface Props extends ComponentProps<typeof Screen> {
   instrument: Instrument;
-  pictureOverlay: ReactNode;
+  pictureOverlay?: ReactNode;
 }
 
 /** The layout shared by live analysis and playback: readouts, thermal image, then `children`. */

@@ -8,6 +8,8 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   stack: { gap: space.s },
   centred: { alignItems: 'center', justifyContent: 'center' },
+  /** Wraps a header action that has no padding of its own. */
+  headerAction: { alignItems: 'flex-end', marginRight: space.l },
   /** The content of a scrolling screen or sheet. */
   page: { padding: space.l, gap: space.l },
 });

@@ -3,11 +3,11 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Tag from 'lucide-react-native/icons/tag';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { CaptureGrid } from '../../components/album/CaptureGrid';
 import { NotesSheet, type Notes } from '../../components/album/NotesSheet';
-import { space } from '../../components/theme/tokens';
+import { layout } from '../../components/theme/layout';
 import { Chip } from '../../components/ui/Chip';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
@@ -90,7 +90,7 @@ export function AlbumScreen(): ReactNode {
           />
         ) : (
           captures.length > 0 && (
-            <View style={styles.select}>
+            <View style={layout.headerAction}>
               <Chip
                 role="button"
                 selected={false}
@@ -137,5 +137,3 @@ export function AlbumScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ select: { marginRight: space.l } });

@@ -4,11 +4,13 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ListVideo from 'lucide-react-native/icons/list-video';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AnalysisLayout } from '../../components/analysis/AnalysisLayout';
 import { Curves } from '../../components/analysis/Curves';
-import { RecordingBadge } from '../../components/instrument/RecordingBadge';
+import { RecordingTimer } from '../../components/instrument/RecordingTimer';
 import { StreamStatus } from '../../components/instrument/StreamStatus';
+import { layout } from '../../components/theme/layout';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -45,14 +47,15 @@ export function AnalysisScreen(): ReactNode {
       instrument={instrument}
       title={t('recording.analysis')}
       actions={
-        <IconButton icon={ListVideo} label={t('recording.recordings')} onPress={() => setListOpen(true)} />
+        running ? (
+          <View style={layout.headerAction}>
+            <RecordingTimer />
+          </View>
+        ) : (
+          <IconButton icon={ListVideo} label={t('recording.recordings')} onPress={() => setListOpen(true)} />
+        )
       }
-      pictureOverlay={
-        <>
-          <StreamStatus />
-          <RecordingBadge />
-        </>
-      }
+      pictureOverlay={<StreamStatus />}
       footer={
         <>
           <Button

@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import Usb from 'lucide-react-native/icons/usb';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { InstrumentScreen } from '../../components/instrument/InstrumentScreen';
-import { RecordingBadge } from '../../components/instrument/RecordingBadge';
+import { RecordingTimer } from '../../components/instrument/RecordingTimer';
 import { StreamStatus } from '../../components/instrument/StreamStatus';
 import { ListRow } from '../../components/ui/ListRow';
+import { Plate } from '../../components/ui/Plate';
 import { Sheet } from '../../components/ui/Sheet';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLiveInstrument } from '../../hooks/useLiveInstrument';
+import { useStores } from '../../hooks/useStores';
 import { DESTINATIONS } from '../destinations';
 import { CaptureBar } from './CaptureBar';
 
@@ -37,6 +40,7 @@ function MenuSheet({ onClose }: { onClose: () => void }): ReactNode {
 
 export function LiveViewScreen(): ReactNode {
   const instrument = useLiveInstrument();
+  const isRecording = useStore(useStores().recording, (state) => state.running !== null);
   const [menuOpen, setMenuOpen] = useState(false);
   return (
     <InstrumentScreen
@@ -44,7 +48,11 @@ export function LiveViewScreen(): ReactNode {
       pictureOverlay={
         <>
           <StreamStatus />
-          <RecordingBadge />
+          {isRecording && (
+            <Plate>
+              <RecordingTimer />
+            </Plate>
+          )}
         </>
       }
       overlay={menuOpen && <MenuSheet onClose={() => setMenuOpen(false)} />}

@@ -2,12 +2,13 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useCallback, useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AnalysisLayout } from '../../components/analysis/AnalysisLayout';
 import { Curves } from '../../components/analysis/Curves';
+import { layout } from '../../components/theme/layout';
 import { Button } from '../../components/ui/Button';
 import { AsyncScreen } from '../../components/ui/AsyncScreen';
-import { Plate } from '../../components/ui/Plate';
 import { Text } from '../../components/ui/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
@@ -52,8 +53,8 @@ function Player({ capture, playback, curves }: PlayerProps): ReactNode {
     <AnalysisLayout
       instrument={instrument}
       title={formatCaptureKind(capture, format)}
-      pictureOverlay={
-        <Plate>
+      actions={
+        <View style={layout.headerAction}>
           <Text testID="frame-time" variant="strong">
             {format.duration(second * 1000)}
           </Text>
@@ -62,7 +63,7 @@ function Player({ capture, playback, curves }: PlayerProps): ReactNode {
               {t('recording.gap')}
             </Text>
           )}
-        </Plate>
+        </View>
       }
       footer={
         <>

@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStores } from '../../hooks/useStores';
-import { Plate } from '../ui/Plate';
 import { Text } from '../ui/Text';
 
 const LOW_MINUTES = 5;
 const MAX_DISPLAYED_MINUTES = 999;
 
-export function RecordingBadge(): ReactNode {
+/** The elapsed time and remaining space of the running recording. */
+export function RecordingTimer(): ReactNode {
   const { t, duration } = useFormatter();
   const running = useStore(useStores().recording, (state) => state.running);
   if (!running) return null;
   const { kind, elapsedMs, minutesLeft } = running;
   const minutes = minutesLeft > MAX_DISPLAYED_MINUTES ? `${MAX_DISPLAYED_MINUTES}+` : minutesLeft;
   return (
-    <Plate>
+    <View>
       <Text
         role="timer"
         variant="strong"
@@ -24,6 +25,6 @@ export function RecordingBadge(): ReactNode {
       <Text variant="label" colour={minutesLeft < LOW_MINUTES ? 'warn' : 'muted'}>
         {t('recording.spaceLeft', { minutes })}
       </Text>
-    </Plate>
+    </View>
   );
 }
