@@ -15,7 +15,7 @@ export function ToolHint({ tool, onCancel }: { tool: RegionType; onCancel: () =>
   return (
     <View aria-live="polite" style={[layout.row, styles.hint]}>
       <Text variant="strong" colour="accent" style={layout.fill}>
-        {t(`instrument.place.${tool}`)}
+        {t(`instrument.toolHints.${tool}`)}
       </Text>
       <Chip role="button" selected={false} label={t('common.cancel')} onPress={onCancel} />
     </View>

@@ -27,7 +27,7 @@ export function buildMetadataSheet(
     t('album.workbook.region'),
     t('instrument.region.name'),
     t('album.workbook.shape'),
-    t('album.workbook.place'),
+    t('album.workbook.coordinates'),
     t('instrument.conditions.emissivity'),
   ];
 

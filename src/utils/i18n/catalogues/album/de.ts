@@ -83,7 +83,7 @@ export const de: Translation<typeof en> = {
     start: 'Startzeit',
     region: 'Bereich',
     shape: 'Form',
-    place: 'Sensorpixel (x, y)',
+    coordinates: 'Sensorpixel (x, y)',
     layout: 'Die Zellen liegen wie im angezeigten Bild, eine je Sensorpixel, beim Emissionsgrad des Bildes.',
   },
 };

@@ -79,7 +79,7 @@ export const en = {
     start: 'Start time',
     region: 'Region',
     shape: 'Shape',
-    place: 'Sensor pixels (x, y)',
+    coordinates: 'Sensor pixels (x, y)',
     layout: 'The cells lie as the picture is shown, one for each sensor pixel, at the picture’s emissivity.',
   },
 } as const;

@@ -82,7 +82,7 @@ export const es: Translation<typeof en> = {
     start: 'Hora de inicio',
     region: 'Zona',
     shape: 'Forma',
-    place: 'Píxeles del sensor (x, y)',
+    coordinates: 'Píxeles del sensor (x, y)',
     layout: 'Las celdas siguen la imagen mostrada, una por píxel del sensor, con la emisividad de la imagen.',
   },
 };

@@ -90,7 +90,7 @@ export const pl: PolishTranslation<typeof en> = {
     start: 'Czas rozpoczęcia',
     region: 'Obszar',
     shape: 'Kształt',
-    place: 'Piksele matrycy (x, y)',
+    coordinates: 'Piksele matrycy (x, y)',
     layout: 'Komórki ułożono jak na obrazie, po jednej na piksel matrycy, przy emisyjności obrazu.',
   },
 };

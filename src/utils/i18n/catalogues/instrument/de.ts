@@ -24,7 +24,7 @@ export const de: Translation<typeof en> = {
     line: 'Linie',
     box: 'Feld',
   },
-  place: {
+  toolHints: {
     spot: 'Punkt im Bild antippen',
     line: 'Linie im Bild ziehen',
     box: 'Feld im Bild aufziehen',

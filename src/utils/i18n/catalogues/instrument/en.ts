@@ -21,7 +21,7 @@ export const en = {
     line: 'Line',
     box: 'Box',
   },
-  place: {
+  toolHints: {
     spot: 'Tap the picture to place the spot',
     line: 'Drag on the picture to draw the line',
     box: 'Drag on the picture to draw the box',

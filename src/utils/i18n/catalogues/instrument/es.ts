@@ -24,7 +24,7 @@ export const es: Translation<typeof en> = {
     line: 'Línea',
     box: 'Cuadro',
   },
-  place: {
+  toolHints: {
     spot: 'Toca la imagen para poner el punto',
     line: 'Arrastra en la imagen para trazar la línea',
     box: 'Arrastra en la imagen para trazar el cuadro',

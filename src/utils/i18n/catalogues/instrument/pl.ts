@@ -24,7 +24,7 @@ export const pl: PolishTranslation<typeof en> = {
     line: 'Linia',
     box: 'Ramka',
   },
-  place: {
+  toolHints: {
     spot: 'Dotknij obrazu, aby dodać punkt',
     line: 'Przeciągnij po obrazie, aby narysować linię',
     box: 'Przeciągnij po obrazie, aby narysować ramkę',
