@@ -1,5 +1,5 @@
 import type { RawImage } from './Frame';
-import { measure } from './measure';
+import { measure, measureRegion } from './measure';
 import { celsiusOf } from './Reading';
 import type { Region } from './Region';
 import type { Thermometer } from './Thermometer';
@@ -31,8 +31,11 @@ export function measureSamples(
   regions: readonly Region[],
   second: number,
 ): Sample[] {
-  const measurement = measure(image, thermometer, regions);
-  return (regions.length > 0 ? measurement.regions : [measurement.frame]).map(({ min, max, avg }) => ({
+  const statistics =
+    regions.length > 0
+      ? regions.map((region) => measureRegion(image, thermometer, region))
+      : [measure(image, thermometer, []).frame];
+  return statistics.map(({ min, max, avg }) => ({
     second,
     minC: celsiusOf(min.reading),
     maxC: celsiusOf(max.reading),
