@@ -3,6 +3,7 @@
  * fixed-size frames. There is no footer. All numbers are little-endian.
  */
 import { strFromU8, strToU8 } from 'fflate';
+import { viewOf } from '../camera/viewOf';
 import { AppError } from '../ports/AppError';
 import type { Frame, FrameStatus } from '../thermal/Frame';
 import { rawFromBytes } from '../thermal/rawFromBytes';
@@ -16,17 +17,14 @@ const MAX_HEADER_BYTES = 65_536;
 /** The file stores the index into this array. */
 const STATUSES: readonly FrameStatus[] = ['noData', 'live', 'calibrating', 'warmingUp'];
 
-const createDataView = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-
 export function encodeHeader(header: CaptureHeader): Uint8Array {
   const bytes = strToU8(`${SIGNATURE}\0\0\0\0${JSON.stringify(header)}`);
-  createDataView(bytes).setUint32(SIGNATURE.length, bytes.length - PREAMBLE_BYTES, true);
+  viewOf(bytes).setUint32(SIGNATURE.length, bytes.length - PREAMBLE_BYTES, true);
   return bytes;
 }
 
 export function decodeHeaderLength(preamble: Uint8Array): number {
-  const length = createDataView(preamble).getUint32(SIGNATURE.length, true);
+  const length = viewOf(preamble).getUint32(SIGNATURE.length, true);
   const signature = strFromU8(preamble.subarray(0, SIGNATURE.length), true);
   if (signature !== SIGNATURE || length > MAX_HEADER_BYTES) throw new AppError('capture/damaged');
   return length;
@@ -44,7 +42,7 @@ export function getFrameLength({ sensorWidth, sensorHeight }: CaptureDevice): nu
 
 export function encodeFrame({ raw, tsMs, fpaTempC, frameNo, status }: Frame): Uint8Array {
   const bytes = new Uint8Array(FRAME_HEADER_BYTES + raw.byteLength);
-  const view = createDataView(bytes);
+  const view = viewOf(bytes);
   view.setFloat64(0, tsMs, true);
   view.setFloat64(8, fpaTempC ?? NaN, true);
   view.setUint32(16, frameNo, true);
@@ -54,12 +52,12 @@ export function encodeFrame({ raw, tsMs, fpaTempC, frameNo, status }: Frame): Ui
 }
 
 export function decodeTimestamp(frameHeader: Uint8Array): number {
-  return createDataView(frameHeader).getFloat64(0, true);
+  return viewOf(frameHeader).getFloat64(0, true);
 }
 
 export function decodeFrame(bytes: Uint8Array, device: CaptureDevice): Frame {
   if (bytes.length !== getFrameLength(device)) throw new AppError('capture/damaged');
-  const view = createDataView(bytes);
+  const view = viewOf(bytes);
   const fpaTempC = view.getFloat64(8, true);
   return {
     width: device.sensorWidth,
