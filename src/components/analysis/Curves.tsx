@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Curve } from '../../utils/thermal/Curve';
 import { regionTitle } from '../../utils/thermal/Region';
+import { LabelledValue } from '../instrument/LabelledValue';
 import { LineChart } from '../instrument/LineChart';
 import { NO_VALUE_TEXT } from '../instrument/Readouts';
-import { layout } from '../theme/layout';
 import { colours, space } from '../theme/tokens';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
@@ -55,6 +55,11 @@ export function Curves({ curves, lastSecond, cursorSecond, stale }: Props): Reac
   }, [samples, lastSecond, duration, t]);
   const [minSecond, maxSecond] = chart.xRange;
 
+  function formatSampleValue(celsius: number | null | undefined): string {
+    if (celsius === undefined) return NO_VALUE_TEXT;
+    return celsius === null ? t('common.outOfRange') : temperature(celsius);
+  }
+
   return (
     <View style={styles.curves}>
       <ChipRow>
@@ -71,16 +76,13 @@ export function Curves({ curves, lastSecond, cursorSecond, stale }: Props): Reac
         {LINES.map(({ name, field, colour }) => {
           const celsius = sample?.[field];
           return (
-            <View key={name} style={layout.fill}>
-              <Text variant="label">{t(`instrument.${name}`)}</Text>
-              <Text testID={`curve-${name}`} variant="strong" colour={celsius === null ? 'warn' : colour}>
-                {celsius === undefined
-                  ? NO_VALUE_TEXT
-                  : celsius === null
-                    ? t('common.outOfRange')
-                    : temperature(celsius)}
-              </Text>
-            </View>
+            <LabelledValue
+              key={name}
+              testID={`curve-${name}`}
+              label={t(`instrument.${name}`)}
+              value={formatSampleValue(celsius)}
+              colour={celsius === null ? 'warn' : colour}
+            />
           );
         })}
       </View>

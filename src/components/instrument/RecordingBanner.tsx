@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsRecording } from '../../hooks/useIsRecording';
 import { useStores } from '../../hooks/useStores';
 import { layout } from '../theme/layout';
 import { colours, space } from '../theme/tokens';
@@ -12,7 +12,7 @@ import { RecordingTimer } from './RecordingTimer';
 export function RecordingBanner(): ReactNode {
   const { recording } = useStores();
   const { t } = useFormatter();
-  const running = useStore(recording, (state) => state.running !== null);
+  const running = useIsRecording();
   if (!running) return null;
   return (
     <View style={[layout.row, styles.banner]}>

@@ -13,6 +13,7 @@ import { size, space, type Colour } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { LabelledValue } from './LabelledValue';
 import { NO_VALUE_TEXT } from './Readouts';
 
 function LabelledReading({
@@ -27,12 +28,12 @@ function LabelledReading({
   const format = useFormatter();
   const outOfRange = reading?.kind === 'outOfRange';
   return (
-    <View style={layout.fill}>
-      <Text variant="label">{label}</Text>
-      <Text variant={outOfRange ? 'label' : 'strong'} colour={outOfRange ? 'warn' : colour}>
-        {reading ? format.reading(reading) : NO_VALUE_TEXT}
-      </Text>
-    </View>
+    <LabelledValue
+      label={label}
+      value={reading ? format.reading(reading) : NO_VALUE_TEXT}
+      variant={outOfRange ? 'label' : 'strong'}
+      colour={outOfRange ? 'warn' : colour}
+    />
   );
 }
 

@@ -11,24 +11,7 @@ import { uncertaintyOf } from '../../utils/thermal/uncertainty';
 import { layout } from '../theme/layout';
 import { space, type Colour } from '../theme/tokens';
 import { Text } from '../ui/Text';
-
-interface CellProps {
-  testID: string;
-  label: string;
-  value: string;
-  colour?: Colour;
-}
-
-function Cell({ testID, label, value, colour }: CellProps): ReactNode {
-  return (
-    <View style={layout.fill}>
-      <Text variant="label">{label}</Text>
-      <Text testID={testID} variant="strong" colour={colour}>
-        {value}
-      </Text>
-    </View>
-  );
-}
+import { LabelledValue } from './LabelledValue';
 
 interface Props {
   scene: Scene;
@@ -55,7 +38,7 @@ export function StatisticsRow({ scene, statistics }: Props): ReactNode {
   function renderReadingCell(name: 'min' | 'avg' | 'max', reading: Reading, colour: Colour): ReactNode {
     const uncertainty = uncertaintyOf(reading, conditions);
     return (
-      <Cell
+      <LabelledValue
         testID={`${id}-${name}`}
         label={`${t(`instrument.${name}`)} ${uncertainty ? format.plusMinus(uncertainty.totalK) : ''}`}
         value={format.reading(reading)}
@@ -80,19 +63,19 @@ export function StatisticsRow({ scene, statistics }: Props): ReactNode {
         {renderReadingCell('max', max.reading, 'hot')}
       </View>
       <View style={styles.cells}>
-        <Cell
+        <LabelledValue
           testID={`${id}-deviation`}
           label={t('instrument.deviation')}
           value={stdDevK === null ? '–' : format.difference(stdDevK)}
           colour="muted"
         />
-        <Cell
+        <LabelledValue
           testID={`${id}-pixels`}
           label={t('instrument.pixels')}
           value={format.number(pixels, 0)}
           colour="muted"
         />
-        <Cell
+        <LabelledValue
           testID={`${id}-out-of-range`}
           label={t('common.outOfRange')}
           value={format.share(outOfRangePixels / pixels)}
@@ -101,12 +84,12 @@ export function StatisticsRow({ scene, statistics }: Props): ReactNode {
       </View>
       {delta && referenceId !== null && (
         <View style={styles.cells}>
-          <Cell
+          <LabelledValue
             testID={`${id}-delta-avg`}
             label={t('instrument.deltaAvg', { reference: referenceId })}
             value={format.delta(delta.avgK)}
           />
-          <Cell
+          <LabelledValue
             testID={`${id}-delta-max`}
             label={t('instrument.deltaMax', { reference: referenceId })}
             value={format.delta(delta.maxK)}

@@ -11,7 +11,7 @@ export const colours = {
 } as const;
 export type Colour = keyof typeof colours;
 
-export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const radius = { plate: 4, control: 10, sheet: 20 } as const;
 /** `target` is the touch target for gloved use; `chip` is the minimum touch target. */
 export const size = { target: 56, chip: 48, shutter: 76, readouts: 72, icon: 24 } as const;

@@ -14,6 +14,7 @@ import { layout } from '../../components/theme/layout';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsRecording } from '../../hooks/useIsRecording';
 import { useLiveInstrument } from '../../hooks/useLiveInstrument';
 import { useStores } from '../../hooks/useStores';
 import { formatTimestamp } from '../../utils/formats/createCaptureHeader';
@@ -25,7 +26,7 @@ export function AnalysisScreen(): ReactNode {
   const { t } = useFormatter();
   const instrument = useLiveInstrument();
   const { curves, second, startedAt } = useStore(liveCurves);
-  const running = useStore(recording, (state) => state.running !== null);
+  const running = useIsRecording();
   const stale = useStore(instrument, ({ readoutScene }) => readoutScene?.frame.status !== 'live');
   const [listOpen, setListOpen] = useState(false);
 

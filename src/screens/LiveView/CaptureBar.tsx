@@ -13,6 +13,7 @@ import { colours, radius, size, space } from '../../components/theme/tokens';
 import { ToolButton } from '../../components/ui/ToolButton';
 import { Touchable } from '../../components/ui/Touchable';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsRecording } from '../../hooks/useIsRecording';
 import { useStores } from '../../hooks/useStores';
 import { takePhoto } from '../../store/takePhoto';
 
@@ -41,7 +42,7 @@ export function CaptureBar({ onMenu }: { onMenu: () => void }): ReactNode {
   const { album, recording } = useStores();
   const { t } = useFormatter();
   const newest = useStore(album, ({ captures }) => captures.at(0));
-  const running = useStore(recording, (state) => state.running !== null);
+  const running = useIsRecording();
   const openAlbum = (): void => navigation.navigate('Album');
 
   return (

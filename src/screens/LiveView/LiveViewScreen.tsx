@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Usb from 'lucide-react-native/icons/usb';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { InstrumentScreen } from '../../components/instrument/InstrumentScreen';
 import { RecordingTimer } from '../../components/instrument/RecordingTimer';
 import { StreamStatus } from '../../components/instrument/StreamStatus';
@@ -10,8 +9,8 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Plate } from '../../components/ui/Plate';
 import { Sheet } from '../../components/ui/Sheet';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsRecording } from '../../hooks/useIsRecording';
 import { useLiveInstrument } from '../../hooks/useLiveInstrument';
-import { useStores } from '../../hooks/useStores';
 import { DESTINATIONS } from '../destinations';
 import { CaptureBar } from './CaptureBar';
 
@@ -40,7 +39,7 @@ function MenuSheet({ onClose }: { onClose: () => void }): ReactNode {
 
 export function LiveViewScreen(): ReactNode {
   const instrument = useLiveInstrument();
-  const isRecording = useStore(useStores().recording, (state) => state.running !== null);
+  const isRecording = useIsRecording();
   const [menuOpen, setMenuOpen] = useState(false);
   return (
     <InstrumentScreen
